@@ -1,0 +1,58 @@
+import { foldLearning } from './learning';
+import { LIMITS } from './limits';
+import { filterKeeping, mapKeeping } from './lists';
+import type { Data, Task, Trip } from './model';
+import { foldStreak } from './streak';
+import { atClock, DAY, dayOf, type Day, type Instant } from './time';
+
+/** After this no screen shows an item, so only what learning and the streak need is kept of it. */
+const ON_SCREEN_DAYS = 3;
+const LOOKUP_DAYS = { matched: 90, unmatched: 7 };
+
+const historyStartAt = (now: Instant): Instant => atClock(dayOf(now) - LIMITS.historyDays, 0);
+
+/** The first half of dropping old trips. It has to be stored before the second, `pruned`. */
+export const folded = (data: Data, now: Instant): Pick<Data, 'placeStats' | 'streak'> | null => {
+  const untilAt = historyStartAt(now);
+  const oldTrips = data.trips.filter(({ arriveAt }) => arriveAt < untilAt);
+  if (oldTrips.length === 0) return null;
+  return {
+    placeStats: foldLearning(data.places, oldTrips, data.placeStats, untilAt),
+    streak: foldStreak(oldTrips, data.streak, untilAt, now),
+  };
+};
+
+const slimTrip = (trip: Trip): Trip =>
+  trip.route || trip.homeStart || trip.chosenStart || trip.source
+    ? { ...trip, route: null, homeStart: null, chosenStart: null, shift: null, source: null, calendarEventId: null }
+    : trip;
+
+const slimSeries = (task: Task, firstDay: Day): Task =>
+  task.series?.doneDays.some((day) => day < firstDay)
+    ? { ...task, series: { ...task.series, doneDays: task.series.doneDays.filter((day) => day >= firstDay) } }
+    : task;
+
+export const pruned = (data: Data, now: Instant): Partial<Data> => {
+  const untilAt = historyStartAt(now);
+  const offScreenAt = now - ON_SCREEN_DAYS * DAY;
+  const today = dayOf(now);
+  return {
+    trips: mapKeeping(
+      filterKeeping(data.trips, ({ arriveAt }) => arriveAt >= untilAt),
+      (trip) => (trip.arriveAt < offScreenAt ? slimTrip(trip) : trip),
+    ),
+    tasks: mapKeeping(
+      filterKeeping(
+        data.tasks,
+        ({ dueAt, series, state }) => dueAt >= untilAt || (series !== null && state === 'planted'),
+      ),
+      (task) => slimSeries(task, today - LIMITS.historyDays),
+    ),
+    deletedEvents: filterKeeping(data.deletedEvents, ({ source }) => source.startAt >= offScreenAt),
+    hiddenBanners: filterKeeping(data.hiddenBanners, ({ lastDay }) => lastDay >= today - 1),
+    lookups: filterKeeping(
+      data.lookups,
+      ({ match, checkedAt }) => now - checkedAt < LOOKUP_DAYS[match ? 'matched' : 'unmatched'] * DAY,
+    ),
+  };
+};
