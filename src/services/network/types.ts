@@ -1,0 +1,6 @@
+import type { Stop } from '../device/types';
+
+export interface Network {
+  isOffline(): boolean;
+  onReconnect(listener: () => void): Stop;
+}

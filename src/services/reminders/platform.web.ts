@@ -1,0 +1,1 @@
+export { createMemoryReminders as platformReminders } from './memory';

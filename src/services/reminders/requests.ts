@@ -1,0 +1,65 @@
+import type * as Notifications from 'expo-notifications';
+import * as v from 'valibot';
+import type { Listed } from '@/rules/reminders/ledger';
+import type { ReminderKind } from '@/rules/reminders/plan';
+import type { Instant } from '@/rules/time';
+import { channelIdOf, soundFileOf } from './channels';
+import type { Payload } from './types';
+
+// iOS lists a pending request without its time, so everything that has to be read back travels in `content.data`.
+
+export const CATEGORIES = { trip: 'here', task: 'done' } as const;
+
+const CATEGORY_OF: Partial<Record<ReminderKind, string>> = {
+  leave: CATEGORIES.trip,
+  arrive: CATEGORIES.trip,
+  headsUp: CATEGORIES.task,
+  due: CATEGORIES.task,
+};
+
+const dataSchema = v.object({
+  kind: v.picklist(['ready', 'alarm', 'leave', 'arrive', 'headsUp', 'due', 'notice', 'test']),
+  fireAt: v.number(),
+  catchUp: v.boolean(),
+  subject: v.nullish(
+    v.object({ owner: v.picklist(['trips', 'tasks']), id: v.string(), day: v.nullish(v.number(), null) }),
+    null,
+  ),
+  stamp: v.string(),
+});
+
+export const requestFor = (
+  identifier: string,
+  fireAt: Instant,
+  kind: ReminderKind,
+  { title, body, sound, subject, catchUp, stamp }: Payload,
+  type: Notifications.SchedulableTriggerInputTypes.DATE,
+): Notifications.NotificationRequestInput => {
+  const urgent = kind !== 'headsUp' && kind !== 'notice';
+  const categoryIdentifier = CATEGORY_OF[kind];
+  return {
+    identifier,
+    content: {
+      title,
+      body,
+      data: { kind, fireAt, catchUp, subject, stamp },
+      sound: kind === 'alarm' ? soundFileOf(sound) : kind !== 'headsUp',
+      priority: kind === 'alarm' ? 'max' : urgent ? 'high' : 'default',
+      interruptionLevel: urgent ? 'timeSensitive' : 'active',
+      ...(categoryIdentifier && { categoryIdentifier }),
+      ...(subject && { threadIdentifier: subject.id }),
+    },
+    trigger: {
+      type,
+      date: fireAt,
+      channelId: channelIdOf(kind, sound),
+      ...((kind === 'alarm' || kind === 'leave') && { delivery: 'alarmClock' }),
+    },
+  };
+};
+
+/** Nothing for a notification that is not one of ours, such as Android's summary of a group. */
+export const listedOf = ({ identifier, content }: Notifications.NotificationRequest): Listed[] => {
+  const result = v.safeParse(dataSchema, content.data);
+  return result.success ? [{ id: identifier, ...result.output }] : [];
+};
