@@ -17,4 +17,5 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+/** Pass values by name, never a whole record: i18next would read a point's `lng` as the language. */
 export const t = i18n.getFixedT('en');

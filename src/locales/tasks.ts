@@ -1,4 +1,7 @@
 import type { Task } from '@/rules/model';
+import { HEADS_UP_LEAD } from '@/rules/tasks';
+import type { Instant } from '@/rules/time';
+import type { Formats } from './formats';
 import { t } from './index';
 
 /** Monday first. 0 is Sunday. */
@@ -10,3 +13,13 @@ export const repeatWords = ({ repeat, repeatDays }: Pick<Task, 'repeat' | 'repea
         .map((weekday) => t(`weekdays.d${weekday}`))
         .join(', ')
     : t(`repeat.${repeat}`);
+
+export const deleteWords = ({ series }: Task): { title: string; body: string } => ({
+  title: t('task.deleteTitle'),
+  body: t(series ? 'task.deleteSeriesBody' : 'task.deleteBody'),
+});
+
+export const headsUpWords = (dueAt: Instant, formats: Formats, now: Instant): string =>
+  dueAt - HEADS_UP_LEAD > now
+    ? t('task.headsUp', { time: formats.moment(dueAt - HEADS_UP_LEAD, now) })
+    : t('task.noHeadsUp');

@@ -9,7 +9,7 @@ export const startWords = ({ start }: Trip): string | null => {
   if (!start) return null;
   return start.kind === 'position' || start.kind === 'saved'
     ? t(`trip.from.${start.kind}`)
-    : t('trip.from.named', start);
+    : t('trip.from.named', { name: start.name });
 };
 
 /** "25 min drive from Home". */
@@ -54,4 +54,11 @@ export const stateWords = (trip: Trip, now: Instant): string => {
     return lateMin > 0 ? t('state.arrivedLate', { duration: duration(lateMin) }) : t('state.arrived');
   const state = stateAt(trip, now);
   return state === 'leaving' && trip.arriveAt <= now ? t('state.unconfirmed') : t(`state.${state}`);
+};
+
+export const longRouteWords = ({ address, route, travelMin }: Trip, formats: Formats): string => {
+  const extent = route?.distanceKm
+    ? `${formats.distance(route.distanceKm)}, ${duration(travelMin ?? 0)}`
+    : t('trip.longUnknown');
+  return t('trip.longBody', { address, extent });
 };

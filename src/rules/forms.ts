@@ -58,11 +58,16 @@ const title = string().test('length', fault('longTitle'), (typed = '') => fitsIn
 
 const required = (blank: Fault) => title.test('blank', blank, (typed = '') => oneLine(typed) !== '');
 
+const timeFault = (at: Instant, now: Instant, past: Fault): Fault | null =>
+  Number.isNaN(at) ? 'noTime' : at <= now ? past : at > now + MAX_AHEAD ? 'farAhead' : null;
+
+export const dueFault = (dueAt: Instant, now: Instant): Fault | null => timeFault(dueAt, now, 'pastDue');
+
 const future = (now: () => Instant, past: Fault) =>
-  number()
-    .typeError(fault('noTime'))
-    .test('future', past, (at = 0) => at > now())
-    .test('near', fault('farAhead'), (at = 0) => at < now() + MAX_AHEAD);
+  mixed<Instant>().test('future', (at = NaN, { createError }) => {
+    const message = timeFault(at, now(), past);
+    return message === null || createError({ message });
+  });
 
 export const tripForm = (now: () => Instant): AnyObjectSchema =>
   object({

@@ -83,7 +83,10 @@ export const createTaskActions = ({ services, get, set, now, newId, commit, bloc
       return refusalOfNew(draft) ?? put({ ...newTask(newId(), draft), taskTemplateId });
     },
     setTaskDone,
-    unrootTask: (id) => change(id, (task) => ({ ...task, state: 'unrooted' })),
+    unrootTask: (id) => {
+      change(id, (task) => ({ ...task, state: 'unrooted' }));
+      set({ announcement: { body: t('task.unrooted') } });
+    },
     deleteTask: (id) => {
       const { tray, deletedEvents } = get();
       const task = get().tasks.find((other) => other.id === id);

@@ -2,6 +2,7 @@ export const tasks = {
   repeat: { none: 'Once', daily: 'Daily', weekdays: 'Weekdays', custom: 'Chosen days' },
   weekdays: { d0: 'Sun', d1: 'Mon', d2: 'Tue', d3: 'Wed', d4: 'Thu', d5: 'Fri', d6: 'Sat' },
   task: {
+    title: 'Task',
     untitled: 'Untitled',
     onTheWay: 'You’ll be on your way to {{where}}',
     planted: 'Planted',
@@ -21,6 +22,7 @@ export const tasks = {
     deleteBody: 'Its reminders are cancelled.',
     deleteSeriesBody: 'Every occurrence goes, with its reminders.',
     headsUp: 'Quiet heads-up: {{time}}',
+    dueOn: '{{day}} at {{time}}',
     noHeadsUp: 'Due in under 15 minutes, so only the due reminder rings.',
   },
   taskForm: {
@@ -42,7 +44,7 @@ export const tasks = {
     empty: 'The Tray is empty',
     emptyBody: 'Every task you plant stays here, ready for another day.',
     locked: 'Tasks and the Tray are part of Pro',
-    last: '{{repeat}} · last planted {{day}}',
+    last: '{{repeat}} · Last planted: {{day}}',
     plantHint: 'Choose a time to plant it again',
     plant: 'Plant',
     single: 'This series is still running, so this adds a single occurrence.',

@@ -142,7 +142,7 @@ export const planReminders = (data: PlanData, history: History, now: Instant): P
     reminders.push({ id: dueId, fireAt: dueAt, catchUp: false, subject, facts: { kind: 'due', title, dueAt } });
     const fireAt = dueAt - HEADS_UP_LEAD;
     if (fireAt <= now || history.rung.has(headsUpId)) continue;
-    const onWayTo = tripUnderWayAt(openTrips, dueAt)?.name;
+    const onWayTo = tripUnderWayAt(openTrips, dueAt, now)?.name;
     reminders.push({
       id: headsUpId,
       fireAt,

@@ -1,4 +1,4 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
+import { decode, encode } from '@mapbox/polyline';
 import simplify from 'simplify-js';
 
 const MAX_POINTS = 60;

@@ -1,0 +1,2 @@
+// react-native-maps throws when a browser imports it.
+export { RouteOutline as GoogleMap } from './RouteOutline';

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type FC, type ReactElement } from 'react';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
+import { Blank } from '@/components/base/Blank';
+import { Button } from '@/components/base/Button';
+import { Ground, useContentStyle } from '@/components/base/Page';
+import { Txt } from '@/components/base/Txt';
+import { RootLine } from '@/components/today/RootLine';
+import { TaskNode } from '@/components/today/TaskNode';
+import { TodayHeader } from '@/components/today/TodayHeader';
+import { TripNode } from '@/components/today/TripNode';
+import { useActions } from '@/hooks/planner';
+import { useTimelineRows, type TimelineRow } from '@/hooks/useTimelineRows';
+import { t } from '@/locales';
+import { space, usePalette } from '@/theme';
+
+/** Enough to fill a screen. The rest is drawn after the first paint. */
+const FIRST_ROWS = 7;
+
+const RowContent: FC<{ row: TimelineRow }> = ({ row }) => {
+  const navigation = useNavigation();
+  switch (row.kind) {
+    case 'trip':
+      return <TripNode trip={row.trip} />;
+    case 'task':
+      return <TaskNode occurrence={row.occurrence} />;
+    case 'more':
+      return <Button small kind="plain" icon="chevron-up" label={row.text} onPress={row.onPress} />;
+    case 'empty':
+      return (
+        <Blank
+          icon="leaf-outline"
+          title={t('today.empty')}
+          action={{ icon: 'add', label: t('today.plan'), onPress: () => navigation.navigate('TripForm', {}) }}
+        />
+      );
+    case 'heading':
+      return (
+        <Txt variant="headline" role="heading" style={styles.heading}>
+          {row.text}
+        </Txt>
+      );
+    default:
+      return (
+        <RootLine mark="label" tone={row.kind === 'now' ? 'text' : 'muted'} ends={row.kind === 'midnight'}>
+          <Txt variant="strong" tone={row.kind === 'now' ? 'primary' : 'muted'}>
+            {row.text}
+          </Txt>
+        </RootLine>
+      );
+  }
+};
+
+export const TodayScreen: FC = () => {
+  const { refresh } = useActions();
+  const { primary } = usePalette();
+  const { rows, nextTrip, leaves } = useTimelineRows();
+  const [firstKeys] = useState(() => new Set(rows.map(({ key }) => key)));
+  const [pulled, setPulled] = useState(false);
+  const onRefresh = (): void => {
+    setPulled(true);
+    void refresh().then(() => setPulled(false));
+  };
+  // Only a node that is planted while the app is open fades in.
+  const renderRow = ({ item }: { item: TimelineRow }): ReactElement =>
+    'at' in item && !firstKeys.has(item.key) ? (
+      <Animated.View entering={FadeIn.reduceMotion(ReduceMotion.System)}>
+        <RowContent row={item} />
+      </Animated.View>
+    ) : (
+      <RowContent row={item} />
+    );
+  return (
+    <Ground>
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={FIRST_ROWS}
+        windowSize={5}
+        ListHeaderComponent={<TodayHeader nextTrip={nextTrip} leaves={leaves} />}
+        refreshControl={
+          <RefreshControl refreshing={pulled} onRefresh={onRefresh} tintColor={primary} colors={[primary]} />
+        }
+        contentContainerStyle={useContentStyle(true)}
+      />
+    </Ground>
+  );
+};
+
+const styles = StyleSheet.create({ heading: { marginTop: space.md, marginBottom: space.xs } });
