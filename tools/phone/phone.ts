@@ -43,7 +43,7 @@ export class FakePhone {
   locale: Locale = { languageTag: 'en-GB', uses24h: true, usesMiles: false };
   settingsOpened = 0;
   /** Services to use in place of the real ones at the next launch. */
-  overrides: Partial<Services> = {};
+  overrides: (real: Services) => Partial<Services> = () => ({});
   running: Running | null = null;
 
   constructor(
@@ -100,7 +100,7 @@ export class FakePhone {
     });
     const link = linkNotifications(this.notifications, app, response);
     const network = createNetwork(this.servers.linkNetInfo(app));
-    const planner = createPlanner({
+    const services: Services = {
       billing: createLocalBilling(clock),
       calendar: createCalendar(this.calendar.link(app), platform),
       clock,
@@ -111,8 +111,8 @@ export class FakePhone {
       routing: createRouteService(FAKE_ROUTING, { fetch: this.servers.linkFetch(app), clock, network }, 'en'),
       storage: createStorage(this.storage.link(app), clock),
       sampleTown: null,
-      ...this.overrides,
-    });
+    };
+    const planner = createPlanner({ ...services, ...this.overrides(services) });
     this.running = { app, planner, link, visible: true };
     void planner.actions.start();
     return this.running;
