@@ -25,9 +25,11 @@ if (process.env.SAMPLE_TOWN === '1' && !isRelease) config.resolver.sourceExts.un
 
 /** A release takes fonts that hold only the glyphs that the app draws. */
 const withSmallFonts = async () => {
-  const smallFonts = await subsetFonts();
+  const standIns = await subsetFonts();
+  // The start-up benchmark builds its baseline with everything else the same.
+  if (process.env.BENCH_BASELINE) standIns.set('App', require.resolve('./tools/bench/Baseline.tsx'));
   config.resolver.resolveRequest = (context, name, platform) =>
-    context.resolveRequest(context, smallFonts.get(basename(name)) ?? name, platform);
+    context.resolveRequest(context, standIns.get(basename(name)) ?? name, platform);
   return config;
 };
 

@@ -4,9 +4,10 @@ import { filterKeeping, mapKeeping } from './lists';
 import type { Data, Task, Trip } from './model';
 import { foldStreak } from './streak';
 import { atClock, DAY, dayOf, type Day, type Instant } from './time';
+import { withoutRoute } from './trips';
 
 /** After this no screen shows an item, so only what learning and the streak need is kept of it. */
-const ON_SCREEN_DAYS = 3;
+const ON_SCREEN_DAYS = 7;
 const LOOKUP_DAYS = { matched: 90, unmatched: 7 };
 
 const historyStartAt = (now: Instant): Instant => atClock(dayOf(now) - LIMITS.historyDays, 0);
@@ -23,9 +24,18 @@ export const folded = (data: Data, now: Instant): Pick<Data, 'placeStats' | 'str
 };
 
 const slimTrip = (trip: Trip): Trip =>
-  trip.route || trip.homeStart || trip.chosenStart || trip.source
-    ? { ...trip, route: null, homeStart: null, chosenStart: null, shift: null, source: null, calendarEventId: null }
-    : trip;
+  trip.notificationIds[0] === ''
+    ? trip
+    : {
+        ...withoutRoute(trip),
+        state: trip.state,
+        address: '',
+        homeStart: null,
+        chosenStart: null,
+        source: null,
+        calendarEventId: null,
+        notificationIds: ['', '', ''],
+      };
 
 const slimSeries = (task: Task, firstDay: Day): Task =>
   task.series?.doneDays.some((day) => day < firstDay)

@@ -14,7 +14,7 @@ export const LIMITS = {
   maxLeadMin: 120,
   replyChars: 2_000_000,
   /** Android cannot read a key over about 2 MB, nor store over 6 MB in all. */
-  keyBytes: 1_500_000,
+  keyBytes: 1_700_000,
   historyDays: 90,
 } as const;
 

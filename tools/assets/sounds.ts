@@ -31,9 +31,9 @@ const sampleAt = ({ notes, beatSeconds, decay, overtone }: Tune, time: number): 
 };
 
 export const alarmWav = (sound: AlarmSound): Uint8Array => {
-  const samples = Uint8Array.from({ length: SECONDS * RATE }, (_, index) =>
-    Math.round(128 + 127 * sampleAt(TUNES[sound], index / RATE)),
-  );
+  const wave = Array.from({ length: SECONDS * RATE }, (_, index) => sampleAt(TUNES[sound], index / RATE));
+  const peak = wave.reduce((loudest, value) => Math.max(loudest, Math.abs(value)), 0);
+  const samples = Uint8Array.from(wave, (value) => Math.round(128 + (127 * value) / peak));
   const wav = new WaveFile();
   wav.fromScratch(1, RATE, '8', samples);
   return wav.toBuffer();

@@ -55,5 +55,7 @@ export const phonePage = async (
     ...options,
   });
   context.setDefaultTimeout(20_000);
+  // tsx wraps named functions in a helper, which has to exist wherever they are evaluated.
+  await context.addInitScript('globalThis.__name = (value) => value');
   return context.newPage();
 };

@@ -43,6 +43,7 @@ export const tour = async (
     await shown(page, text).waitFor();
     await stop(name, page);
   };
+  const search = (text: string): Promise<void> => page.getByLabel('Destination address').fill(text);
   const finish = (): Promise<void> => page.context().close();
 
   await start({});
@@ -62,9 +63,9 @@ export const tour = async (
   await press('Not now');
   await press('Add');
   await press('New trip');
-  await page!.getByLabel('Destination address').fill('copper');
+  await search('copper');
   await at('trip-search', 'Tannery Row');
-  await page!.getByLabel('Destination address').fill('lighthouse');
+  await search('lighthouse');
   await press(/Island Lighthouse/);
   await at('trip-no-route', 'Couldn’t find a route');
   await press('Change');

@@ -41,8 +41,8 @@ export const act = async (phone: FakePhone, step: UserStep): Promise<string | nu
   const now = phone.clock.now();
   const titled = <T extends { title: string }>(items: T[]): T[] =>
     items.filter(({ title }) => 'title' in step && title === step.title);
-  const using = async <T>(item: T | undefined, use: (item: T) => unknown): Promise<string | null> =>
-    item === undefined ? 'notFound' : (((await use(item)) as string | undefined) ?? null);
+  const using = async <T>(item: T | undefined, doWith: (item: T) => unknown): Promise<string | null> =>
+    item === undefined ? 'notFound' : (((await doWith(item)) as string | undefined) ?? null);
   const trip = (): Trip | undefined =>
     titled(state.trips).find((one) => isOpen(one, now)) ?? titled(state.trips).at(-1);
   const occurrence = (): Occurrence | undefined =>

@@ -55,12 +55,10 @@ export const writeRushHour = async (actor: Actor, folder: string, shiftMin: numb
     if (!sample) continue;
     const profile = profileOf(sample, shiftMin);
     const middles = alike.flatMap(({ points }) =>
-      points
-        .slice(1)
-        .map((to, index) => ({
-          lat: (to.lat + (points[index] ?? to).lat) / 2,
-          lon: (to.lng + (points[index] ?? to).lng) / 2,
-        })),
+      points.slice(1).map((to, index) => ({
+        lat: (to.lat + (points[index] ?? to).lat) / 2,
+        lon: (to.lng + (points[index] ?? to).lng) / 2,
+      })),
     );
     // Edge ids differ from build to build, so they are looked up each time.
     const located = (await actor.locate({ locations: middles, costing: 'auto', verbose: true })) as {

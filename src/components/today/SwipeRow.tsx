@@ -1,4 +1,4 @@
-import { useRef, type FC, type ReactNode } from 'react';
+import { useRef, useState, type FC, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, {
   SwipeDirection,
@@ -17,6 +17,8 @@ interface SwipeRowProps {
 export const SwipeRow: FC<SwipeRowProps> = ({ onComplete, onDelete, children }) => {
   const palette = usePalette();
   const row = useRef<SwipeableMethods>(null);
+  // A browser would follow the drag with a click on the card.
+  const [dragging, setDragging] = useState(false);
   const behind = (icon: IconName, tone: 'leaf' | 'danger'): ReactNode => (
     <View style={[styles.behind, { backgroundColor: palette[tone] }]}>
       <Icon name={icon} tone="onAccent" size={size.largeIcon} />
@@ -30,18 +32,21 @@ export const SwipeRow: FC<SwipeRowProps> = ({ onComplete, onDelete, children }) 
       containerStyle={styles.row}
       renderLeftActions={() => behind('checkmark', 'leaf')}
       renderRightActions={() => behind('trash', 'danger')}
+      onSwipeableOpenStartDrag={() => setDragging(true)}
+      onSwipeableWillClose={() => setDragging(false)}
       onSwipeableOpen={(direction) => {
         row.current?.close();
         if (direction === SwipeDirection.RIGHT) onComplete();
         else onDelete();
       }}
     >
-      {children}
+      <View style={dragging && styles.dragged}>{children}</View>
     </ReanimatedSwipeable>
   );
 };
 
 const styles = StyleSheet.create({
   row: { borderRadius: radius.field },
+  dragged: { pointerEvents: 'none' },
   behind: { width: 96, alignItems: 'center', justifyContent: 'center', borderRadius: radius.field },
 });

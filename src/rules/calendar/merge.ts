@@ -77,11 +77,8 @@ export const mergeCalendar = (appointments: Appointment[], data: Data, options: 
   const itemsOf = finder(items);
   const deletionsOf = finder(data.deletedEvents);
   const outcomes = new Map<Item, Item | null>();
-  const added: Item[] = [];
+  const fresh: Appointment[] = [];
   const queries = new Set<string>();
-  let room = options.room
-    ? Math.max(0, LIMITS.importedEvents - items.filter((item) => item.source && timeOf(item) > now).length)
-    : 0;
 
   const meaningFor = (source: EventSource): Meaning => {
     const meaning = meaningOf(source, data);
@@ -112,10 +109,7 @@ export const mergeCalendar = (appointments: Appointment[], data: Data, options: 
     } else {
       // A finished event that is moved into the future happens again, and the old item stays as history.
       if (item) outcomes.set(item, { ...item, calendarEventId: null, source: null });
-      if (!mayAdd || source.startAt <= now || source.startAt > now + IMPORT_AHEAD) continue;
-      room -= 1;
-      if (room >= 0)
-        added.push({ ...itemFor(meaningFor(source), source.title, source.startAt, data, newId()), ...link });
+      if (mayAdd && source.startAt > now && source.startAt <= now + IMPORT_AHEAD) fresh.push(appointment);
     }
   }
 
@@ -124,6 +118,14 @@ export const mergeCalendar = (appointments: Appointment[], data: Data, options: 
   const kept = items.flatMap((item) =>
     outcomes.has(item) ? (outcomes.get(item) ?? []) : hasVanished(item) ? [] : item,
   );
+  const room = options.room
+    ? LIMITS.importedEvents - kept.filter((item) => item.source && timeOf(item) > now).length
+    : 0;
+  const added = fresh.slice(0, Math.max(0, room)).map(({ keys: [calendarEventId], source }) => ({
+    ...itemFor(meaningFor(source), source.title, source.startAt, data, newId()),
+    calendarEventId,
+    source,
+  }));
   const all = [...kept, ...added];
   return {
     trips: keepList(data.trips, all.filter(isTrip)),
@@ -132,6 +134,6 @@ export const mergeCalendar = (appointments: Appointment[], data: Data, options: 
       all.filter((item): item is Task => !isTrip(item)),
     ),
     queries: [...queries],
-    overflow: Math.max(0, -room),
+    overflow: fresh.length - added.length,
   };
 };

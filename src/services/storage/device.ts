@@ -7,7 +7,7 @@ import type { Storage } from './types';
 export type StorageLibrary = Pick<AsyncStorageStatic, 'getItem' | 'setItem'>;
 
 export const createStorage = (library: StorageLibrary, clock: Clock): Storage => {
-  const texts = new Map<Collection, string>();
+  const texts = new Map<Collection, { text: string; bytes?: number }>();
   return {
     // Key by key: on Android one oversized key would fail a `multiGet` of all.
     load: async (name) => {
@@ -17,7 +17,7 @@ export const createStorage = (library: StorageLibrary, clock: Clock): Storage =>
         const decoded = decode(name, text);
         if (decoded === 'newer') return { kind: 'newer' };
         if (decoded.damaged) await library.setItem(`${keyOf(name)}.damaged.${clock.now()}`, text);
-        texts.set(name, text);
+        texts.set(name, { text });
         return { kind: 'loaded', ...decoded };
       } catch {
         return { kind: 'failed' };
@@ -25,9 +25,12 @@ export const createStorage = (library: StorageLibrary, clock: Clock): Storage =>
     },
     save: (name, value) => {
       const text = encode(value);
-      texts.set(name, text);
+      texts.set(name, { text });
       return library.setItem(keyOf(name), text);
     },
-    bytesOf: (name) => new TextEncoder().encode(texts.get(name) ?? '').length,
+    bytesOf: (name) => {
+      const last = texts.get(name);
+      return last ? (last.bytes ??= new TextEncoder().encode(last.text).length) : 0;
+    },
   };
 };

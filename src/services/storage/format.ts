@@ -60,7 +60,7 @@ export const decode = <Name extends model.Collection>(
     : Number(/^\{"version":(\d+)/.exec(text)?.[1]);
   if (version > FORMAT_VERSION) return 'newer';
   const whole = v.is(envelope, document);
-  const candidates = whole ? document.records : text.split('\n').map((line) => parsed(line.replace(/\}.?$/, '}')));
+  const candidates = whole ? document.records : text.split('\n').map((line) => parsed(line.replace(/\}[^}]?$/, '}')));
   const schema: v.GenericSchema = SCHEMAS[name];
   const records = candidates.flatMap((candidate) => {
     const result = v.safeParse(schema, candidate, { abortEarly: true });
