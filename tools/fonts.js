@@ -9,8 +9,8 @@ const ICONS = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const WORDMARK_LETTERS = 'Leave Time Planner';
 
 /**
- * The glyph of every icon whose name is quoted anywhere in the source, with its outline form.
- * @returns {string}
+ * Every icon whose name is quoted anywhere in the source, with its outline form.
+ * @returns {Record<string, number>}
  */
 const usedIcons = () => {
   /** @type {Record<string, number>} */
@@ -19,28 +19,29 @@ const usedIcons = () => {
     .filter((file) => /\.tsx?$/.test(file))
     .map((file) => readFileSync(join(ROOT, 'src', file), 'utf8'));
   const words = new Set(source.join().match(/(?<=['"])[a-z-]+(?=['"])/g));
-  return String.fromCodePoint(
-    ...[...words].flatMap((word) => [glyphs[word] ?? [], glyphs[`${word}-outline`] ?? []].flat()),
+  return Object.fromEntries(
+    Object.entries(glyphs).filter(([name]) => words.has(name) || words.has(name.replace(/-outline$/, ''))),
   );
 };
 
 /**
- * Writes the cut-down fonts.
+ * Writes the cut-down fonts, and the icons' names to match.
  * @returns {Promise<Map<string, string>>} Each one's path, under the name of the file that it replaces.
  */
 exports.subsetFonts = async () => {
+  const icons = usedIcons();
   const fonts = {
-    [`${ICONS}/Fonts/Ionicons.ttf`]: usedIcons(),
+    [`${ICONS}/Fonts/Ionicons.ttf`]: String.fromCodePoint(...Object.values(icons)),
     '@expo-google-fonts/great-vibes/400Regular/GreatVibes_400Regular.ttf': WORDMARK_LETTERS,
   };
   mkdirSync(FOLDER, { recursive: true });
-  const paths = new Map();
+  const files = new Map([['Ionicons.json', Buffer.from(JSON.stringify(icons))]]);
   for (const [file, text] of Object.entries(fonts)) {
-    paths.set(basename(file), join(FOLDER, basename(file)));
-    writeFileSync(
-      paths.get(basename(file)),
-      await subsetFont(readFileSync(require.resolve(file)), text, { targetFormat: 'truetype' }),
+    files.set(
+      basename(file),
+      Buffer.from(await subsetFont(readFileSync(require.resolve(file)), text, { targetFormat: 'truetype' })),
     );
   }
-  return paths;
+  for (const [name, bytes] of files) writeFileSync(join(FOLDER, name), bytes);
+  return new Map([...files.keys()].map((name) => [name, join(FOLDER, name)]));
 };

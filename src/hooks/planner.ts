@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { Formats } from '@/locales/formats';
 import { isPro } from '@/rules/limits';
-import type { Instant } from '@/rules/time';
+import { MINUTE, type Instant } from '@/rules/time';
 import type { Actions, Planner } from '@/store/planner';
 import type { State } from '@/store/state';
 
@@ -18,7 +18,8 @@ export const usePlanner = <T>(select: (state: State) => T): T => useStore(useCon
 
 export const useActions = (): Actions => useConnected().actions;
 
-export const useNow = (): Instant => usePlanner(({ now }) => now);
+/** To the minute, which is all that screens show, so that a change to one record does not draw every node again. */
+export const useNow = (): Instant => usePlanner(({ now }) => now - (now % MINUTE));
 
 export const useFormats = (): Formats => usePlanner(({ formats }) => formats);
 

@@ -1,15 +1,13 @@
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type FC } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Guard } from '@/components/base/Guard';
 import { Toasts } from '@/components/base/Toasts';
+import { MotionProvider } from '@/components/motion';
 import { PlannerContext } from '@/hooks/planner';
 import type { Planner } from '@/store/planner';
-import { FONTS } from '@/theme/fonts';
+import { useFontsReady } from '@/theme/useFontsReady';
 import { Navigator } from './Navigator';
 
 interface RootProps {
@@ -19,26 +17,23 @@ interface RootProps {
 }
 
 export const Root: FC<RootProps> = ({ planner, onReady }) => {
-  const [fontsLoaded, fontError] = useFonts(FONTS);
-  const ready = useStore(planner.store, ({ loaded }) => loaded) && (fontsLoaded || fontError !== null);
+  const fontsReady = useFontsReady();
+  const ready = useStore(planner.store, ({ loaded }) => loaded) && fontsReady;
   useEffect(() => {
     if (ready) onReady?.();
   }, [ready, onReady]);
+  if (!ready) return null;
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PlannerContext value={planner}>
-          <StatusBar style="auto" />
-          {ready && (
-            <Guard>
-              <Navigator />
-              <Toasts />
-            </Guard>
-          )}
-        </PlannerContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <PlannerContext value={planner}>
+        <StatusBar style="auto" />
+        <MotionProvider>
+          <Guard>
+            <Navigator />
+            <Toasts />
+          </Guard>
+        </MotionProvider>
+      </PlannerContext>
+    </SafeAreaProvider>
   );
 };
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

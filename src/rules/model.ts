@@ -1,4 +1,4 @@
-import * as v from './schema';
+import * as v from 'valibot';
 
 // Each stored record is declared once: the schema validates it at load, and its type is inferred from the schema.
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type FC, type ReactElement } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
-import Animated, { FadeIn, ReduceMotion } from 'react-native-reanimated';
 import { Blank } from '@/components/base/Blank';
 import { Button } from '@/components/base/Button';
 import { Ground, useContentStyle } from '@/components/base/Page';
 import { Txt } from '@/components/base/Txt';
+import { useMotion } from '@/components/motion';
 import { RootLine } from '@/components/today/RootLine';
 import { TaskNode } from '@/components/today/TaskNode';
 import { TodayHeader } from '@/components/today/TodayHeader';
@@ -24,7 +24,7 @@ const RowContent: FC<{ row: TimelineRow }> = ({ row }) => {
     case 'trip':
       return <TripNode trip={row.trip} />;
     case 'task':
-      return <TaskNode occurrence={row.occurrence} />;
+      return <TaskNode {...row.occurrence} />;
     case 'more':
       return <Button small kind="plain" icon="chevron-up" label={row.text} onPress={row.onPress} />;
     case 'empty':
@@ -54,6 +54,7 @@ const RowContent: FC<{ row: TimelineRow }> = ({ row }) => {
 
 export const TodayScreen: FC = () => {
   const { refresh } = useActions();
+  const { Appear } = useMotion();
   const { primary } = usePalette();
   const { rows, nextTrip, leaves } = useTimelineRows();
   const [firstKeys] = useState(() => new Set(rows.map(({ key }) => key)));
@@ -65,9 +66,9 @@ export const TodayScreen: FC = () => {
   // Only a node that is planted while the app is open fades in.
   const renderRow = ({ item }: { item: TimelineRow }): ReactElement =>
     'at' in item && !firstKeys.has(item.key) ? (
-      <Animated.View entering={FadeIn.reduceMotion(ReduceMotion.System)}>
+      <Appear>
         <RowContent row={item} />
-      </Animated.View>
+      </Appear>
     ) : (
       <RowContent row={item} />
     );
@@ -77,6 +78,7 @@ export const TodayScreen: FC = () => {
         data={rows}
         renderItem={renderRow}
         initialNumToRender={FIRST_ROWS}
+        maxToRenderPerBatch={4}
         windowSize={5}
         ListHeaderComponent={<TodayHeader nextTrip={nextTrip} leaves={leaves} />}
         refreshControl={

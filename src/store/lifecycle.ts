@@ -13,8 +13,8 @@ import type { Traffic } from './traffic';
 import type { TripActions } from './tripActions';
 
 export interface Lifecycle {
-  /** Loads the data and starts listening. Resolves once the first screen can be drawn. */
-  start(): Promise<void>;
+  /** Loads the data and starts listening. Traffic and the calendar wait until the first screen is `drawn`. */
+  start(drawn?: Promise<void>): Promise<void>;
   /** Imports the calendar and rechecks every trip. */
   refresh(): Promise<void>;
   /** Reads again what could not be read, and writes again what could not be written. */
@@ -68,7 +68,7 @@ export const createLifecycle = ({ services, get, set, now, commit }: Core, parts
   };
 
   return {
-    start: async () => {
+    start: async (drawn) => {
       const loading = parts.load();
       reminders.onTap((tap) => void loading.then(() => openSubject(tap)));
       await loading;
@@ -85,7 +85,8 @@ export const createLifecycle = ({ services, get, set, now, commit }: Core, parts
         if (!visible) stopTick?.();
         else if (!wasVisible) void comeForward();
       });
-      void comeForward();
+      await drawn;
+      await comeForward();
     },
     refresh: async () => {
       commit({ refreshing: true });

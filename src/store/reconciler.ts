@@ -122,7 +122,7 @@ export const createReconciler = ({ store, services, get, set, now }: Core, { flu
 
   store.subscribe((state, before) => {
     const inputs = ['trips', 'tasks', 'settings', 'formats'] as const;
-    if (inputs.some((name) => state[name] !== before[name])) void reconcile();
+    if (before.loaded && inputs.some((name) => state[name] !== before[name])) void reconcile();
   });
 
   return {

@@ -41,21 +41,24 @@ export const phonePage = async (
   data: Partial<Data> = {},
   options: BrowserContextOptions = {},
 ): Promise<Page> => {
-  const localStorage = Object.entries(data).map(([name, value]) => ({
-    name: keyOf(name as Collection),
-    value: encode(value),
-  }));
+  const stored = Object.fromEntries(
+    Object.entries(data).map(([name, value]) => [keyOf(name as Collection), encode(value)]),
+  );
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: TOWN_ZONE,
     permissions: ['geolocation'],
     geolocation: { latitude: TOWN_POSITION.lat, longitude: TOWN_POSITION.lng },
-    storageState: { cookies: [], origins: [{ origin: url, localStorage }] },
     ...options,
   });
   context.setDefaultTimeout(20_000);
   // tsx wraps named functions in a helper, which has to exist wherever they are evaluated.
   await context.addInitScript('globalThis.__name = (value) => value');
-  return context.newPage();
+  // Stored from the page itself: Playwright's `storageState` can drop the last keys of a large set.
+  const page = await context.newPage();
+  await page.route(`${url}/blank`, (route) => route.fulfill({ contentType: 'text/html', body: '' }), { times: 1 });
+  await page.goto(`${url}/blank`);
+  await page.evaluate((items) => void Object.assign(localStorage, items), stored);
+  return page;
 };

@@ -61,7 +61,7 @@ export const Toasts: FC = () => {
       visibilityTime: SHOWN_MS,
     });
   }, [announcement]);
-  return <Toast config={CONFIG} position="bottom" bottomOffset={bottom + size.bar + space.xxl} />;
+  return announcement && <Toast config={CONFIG} position="bottom" bottomOffset={bottom + size.bar + space.xxl} />;
 };
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type FC } from 'react';
+import { memo, useState } from 'react';
 import { useActions, useFormats, useNow } from '@/hooks/planner';
 import { useOnTheWay } from '@/hooks/useOnTheWay';
 import { t } from '@/locales';
@@ -10,12 +10,13 @@ import { StripedCard } from '../base/Card';
 import { DeleteSheet } from '../base/DeleteButton';
 import { Inline } from '../base/Stack';
 import { Txt } from '../base/Txt';
+import { useMotion } from '../motion';
 import { RootLine } from './RootLine';
-import { SwipeRow } from './SwipeRow';
 import { offerOf, TaskOffer } from './TaskOffer';
 import { taskStatus } from './taskStatus';
 
-export const TaskNode: FC<{ occurrence: Occurrence }> = ({ occurrence }) => {
+export const TaskNode = memo<Occurrence>(function TaskNode(occurrence) {
+  const { SwipeRow } = useMotion();
   const navigation = useNavigation();
   const actions = useActions();
   const formats = useFormats();
@@ -56,4 +57,4 @@ export const TaskNode: FC<{ occurrence: Occurrence }> = ({ occurrence }) => {
       )}
     </RootLine>
   );
-};
+});

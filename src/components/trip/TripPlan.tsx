@@ -8,6 +8,9 @@ import { Txt } from '../base/Txt';
 import { MODE_ICONS } from '../fields/ModePills';
 import { ThreeMoments } from './ThreeMoments';
 
+/** Apart, because it alone depends on the other trips and tasks. */
+const Notes: FC<{ trip: Trip }> = ({ trip }) => useTripNotes(trip).map((note) => <Fact key={note.text} {...note} />);
+
 /** The three times, what they rest on, and whatever has to be said about them. */
 export const TripPlan: FC<{ trip: Trip }> = ({ trip }) => {
   const basis = basisWords(
@@ -25,9 +28,7 @@ export const TripPlan: FC<{ trip: Trip }> = ({ trip }) => {
           {basis}
         </Txt>
       )}
-      {useTripNotes(trip).map((note) => (
-        <Fact key={note.text} {...note} />
-      ))}
+      <Notes trip={trip} />
     </>
   );
 };

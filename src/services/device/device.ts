@@ -1,9 +1,8 @@
 import { reloadAppAsync } from 'expo';
 import * as Haptics from 'expo-haptics';
 import { openSettings } from 'expo-linking';
-import { getCalendars } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
-import { readLocale } from './locale';
 import type { Device, Feel } from './types';
 
 const FEELS: Record<Feel, () => Promise<void>> = {
@@ -17,7 +16,11 @@ export const createDevice = (mapKeys: Record<string, boolean>): Device => {
   const zoneAtLaunch = getCalendars()[0].timeZone;
   return {
     hasMap: mapKeys[Platform.OS] ?? false,
-    locale: readLocale,
+    locale: () => {
+      const [{ languageTag, measurementSystem }] = getLocales();
+      const usesMiles = measurementSystem === 'us' || measurementSystem === 'uk';
+      return { languageTag, uses24h: getCalendars()[0].uses24hourClock ?? true, usesMiles };
+    },
     onVisibility: (listener) => {
       const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
       return () => subscription.remove();

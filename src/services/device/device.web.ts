@@ -1,10 +1,14 @@
-import { readLocale } from './locale';
 import type { Device } from './types';
 
 /** The browser preview has no haptics, no map and no settings page of its own to open. */
 export const createDevice = (): Device => ({
   hasMap: false,
-  locale: readLocale,
+  // A browser has no such settings, and goes by its language.
+  locale: () => ({
+    languageTag: navigator.language,
+    uses24h: !new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12,
+    usesMiles: /-(?:US|GB)$/.test(navigator.language),
+  }),
   onVisibility: (listener) => {
     const onChange = (): void => listener(document.visibilityState === 'visible');
     document.addEventListener('visibilitychange', onChange);

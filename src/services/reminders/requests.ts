@@ -1,5 +1,5 @@
 import type * as Notifications from 'expo-notifications';
-import * as v from '@/rules/schema';
+import * as v from 'valibot';
 import type { Listed } from '@/rules/reminders/ledger';
 import type { ReminderKind } from '@/rules/reminders/plan';
 import type { Instant } from '@/rules/time';

@@ -1,4 +1,4 @@
-import * as v from '@/rules/schema';
+import * as v from 'valibot';
 import type { Hit } from '@/rules/calendar/match';
 import { LIMITS } from '@/rules/limits';
 import { coordinates } from '@/rules/model';

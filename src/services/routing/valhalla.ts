@@ -1,4 +1,4 @@
-import * as v from '@/rules/schema';
+import * as v from 'valibot';
 import type { Mode, Point } from '@/rules/model';
 import { HOUR, MINUTE, offsetMinAt, type Instant } from '@/rules/time';
 import type { Journey, Travel } from '@/rules/travel';

@@ -1,4 +1,4 @@
-import * as v from '@/rules/schema';
+import * as v from 'valibot';
 import * as model from '@/rules/model';
 
 // A key holds one JSON document with a record on each line, so that a damaged one still yields its intact lines.

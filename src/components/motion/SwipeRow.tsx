@@ -1,5 +1,6 @@
 import { useRef, useState, type FC, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
   SwipeDirection,
   type SwipeableMethods,
@@ -7,7 +8,7 @@ import ReanimatedSwipeable, {
 import { radius, size, usePalette } from '@/theme';
 import { Icon, type IconName } from '../base/Icon';
 
-interface SwipeRowProps {
+export interface SwipeRowProps {
   onComplete(): void;
   onDelete(): void;
   children: ReactNode;
@@ -20,28 +21,30 @@ export const SwipeRow: FC<SwipeRowProps> = ({ onComplete, onDelete, children }) 
   // A browser would follow the drag with a click on the card.
   const [dragging, setDragging] = useState(false);
   const behind = (icon: IconName, tone: 'leaf' | 'danger'): ReactNode => (
-    <View style={[styles.behind, { backgroundColor: palette[tone] }]}>
+    <View style={[styles.behind, { backgroundColor: palette[tone], opacity: dragging ? 1 : 0 }]}>
       <Icon name={icon} tone="onAccent" size={size.largeIcon} />
     </View>
   );
   return (
-    <ReanimatedSwipeable
-      ref={row}
-      overshootLeft={false}
-      overshootRight={false}
-      containerStyle={styles.row}
-      renderLeftActions={() => behind('checkmark', 'leaf')}
-      renderRightActions={() => behind('trash', 'danger')}
-      onSwipeableOpenStartDrag={() => setDragging(true)}
-      onSwipeableWillClose={() => setDragging(false)}
-      onSwipeableOpen={(direction) => {
-        row.current?.close();
-        if (direction === SwipeDirection.RIGHT) onComplete();
-        else onDelete();
-      }}
-    >
-      <View style={dragging && styles.dragged}>{children}</View>
-    </ReanimatedSwipeable>
+    <GestureHandlerRootView style={styles.row}>
+      <ReanimatedSwipeable
+        ref={row}
+        overshootLeft={false}
+        overshootRight={false}
+        containerStyle={styles.row}
+        renderLeftActions={() => behind('checkmark', 'leaf')}
+        renderRightActions={() => behind('trash', 'danger')}
+        onSwipeableOpenStartDrag={() => setDragging(true)}
+        onSwipeableClose={() => setDragging(false)}
+        onSwipeableOpen={(direction) => {
+          row.current?.close();
+          if (direction === SwipeDirection.RIGHT) onComplete();
+          else onDelete();
+        }}
+      >
+        <View style={dragging && styles.dragged}>{children}</View>
+      </ReanimatedSwipeable>
+    </GestureHandlerRootView>
   );
 };
 
