@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { t } from '@/locales';
 import { dayOf } from '@/rules/time';
 import { timelineOf, type Timeline, type TimelineNode } from '@/rules/timeline';
@@ -14,8 +14,9 @@ export type TimelineRow =
   | { kind: 'empty'; key: string };
 
 export const useTimelineRows = (): { rows: TimelineRow[] } & Pick<Timeline, 'nextTrip' | 'leaves'> => {
-  const trips = usePlanner((state) => state.trips);
-  const tasks = usePlanner((state) => state.tasks);
+  // Deferred, so that the screen where a change is made answers first.
+  const trips = useDeferredValue(usePlanner((state) => state.trips));
+  const tasks = useDeferredValue(usePlanner((state) => state.tasks));
   const now = useNow();
   const formats = useFormats();
   const [showsAll, setShowsAll] = useState(false);
@@ -23,7 +24,7 @@ export const useTimelineRows = (): { rows: TimelineRow[] } & Pick<Timeline, 'nex
     const { unconfirmed, earlier, ahead, coming, nextTrip, leaves } = timelineOf({ trips, tasks }, now);
     const rows: TimelineRow[] = [];
     const label = (kind: 'heading' | 'date' | 'now' | 'midnight', text: string): unknown =>
-      rows.push({ kind, key: kind === 'now' ? kind : `${kind}${rows.length}`, text });
+      rows.push({ kind, key: kind === 'now' ? kind : text, text });
     const folded = showsAll ? 0 : Math.max(0, earlier.length - EARLIER_SHOWN);
 
     if (unconfirmed.length > 0) label('heading', t('today.unconfirmed'));

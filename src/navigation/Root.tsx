@@ -1,5 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type FC } from 'react';
+import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Guard } from '@/components/base/Guard';
@@ -7,6 +8,8 @@ import { Toasts } from '@/components/base/Toasts';
 import { MotionProvider } from '@/components/motion';
 import { PlannerContext } from '@/hooks/planner';
 import type { Planner } from '@/store/planner';
+import { PaletteContext } from '@/theme';
+import { DARK, LIGHT } from '@/theme/palette';
 import { useFontsReady } from '@/theme/useFontsReady';
 import { Navigator } from './Navigator';
 
@@ -17,6 +20,7 @@ interface RootProps {
 }
 
 export const Root: FC<RootProps> = ({ planner, onReady }) => {
+  const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
   const fontsReady = useFontsReady();
   const ready = useStore(planner.store, ({ loaded }) => loaded) && fontsReady;
   useEffect(() => {
@@ -27,12 +31,14 @@ export const Root: FC<RootProps> = ({ planner, onReady }) => {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <PlannerContext value={planner}>
         <StatusBar style="auto" />
-        <MotionProvider>
-          <Guard>
-            <Navigator />
-            <Toasts />
-          </Guard>
-        </MotionProvider>
+        <PaletteContext value={palette}>
+          <MotionProvider>
+            <Guard>
+              <Navigator />
+              <Toasts />
+            </Guard>
+          </MotionProvider>
+        </PaletteContext>
       </PlannerContext>
     </SafeAreaProvider>
   );

@@ -16,7 +16,7 @@ import { t } from '@/locales';
 import { space, usePalette } from '@/theme';
 
 /** Enough to fill a screen. The rest is drawn after the first paint. */
-const FIRST_ROWS = 7;
+const FIRST_ROWS = 6;
 
 const RowContent: FC<{ row: TimelineRow }> = ({ row }) => {
   const navigation = useNavigation();
@@ -79,7 +79,7 @@ export const TodayScreen: FC = () => {
         renderItem={renderRow}
         initialNumToRender={FIRST_ROWS}
         maxToRenderPerBatch={4}
-        windowSize={5}
+        windowSize={3}
         ListHeaderComponent={<TodayHeader nextTrip={nextTrip} leaves={leaves} />}
         refreshControl={
           <RefreshControl refreshing={pulled} onRefresh={onRefresh} tintColor={primary} colors={[primary]} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type FC } from 'react';
+import { memo, useState, type FC } from 'react';
 import { FlatList } from 'react-native';
 import { Fact } from '@/components/base/Badge';
 import { Blank } from '@/components/base/Blank';
@@ -20,7 +20,7 @@ import { dueFault } from '@/rules/forms';
 import type { TrayItem } from '@/rules/model';
 import { dayOf, fullHourAfter } from '@/rules/time';
 import { isSeriesRunning } from '@/rules/tray';
-import { space } from '@/theme';
+import { size, space } from '@/theme';
 
 const PlantSheet: FC<{ item: TrayItem; onClose(): void }> = ({ item: { taskTemplateId, title }, onClose }) => {
   const actions = useActions();
@@ -48,10 +48,29 @@ const PlantSheet: FC<{ item: TrayItem; onClose(): void }> = ({ item: { taskTempl
   );
 };
 
+const Entry = memo<{ item: TrayItem; onPlant(item: TrayItem): void }>(function Entry({ item, onPlant }) {
+  const navigation = useNavigation();
+  const pro = useIsPro();
+  const day = useFormats().day(dayOf(item.lastPlantedAt), useNow());
+  return (
+    <StripedCard
+      tone="text"
+      accessibilityHint={t('tray.plantHint')}
+      onPress={() => (pro ? onPlant(item) : navigation.navigate('Upgrade'))}
+    >
+      <Inline>
+        <Stack fill gap="xs">
+          <Txt variant="title">{item.title}</Txt>
+          <Txt tone="muted">{t('tray.last', { repeat: repeatWords(item), day })}</Txt>
+        </Stack>
+        <Icon name={pro ? 'add-circle-outline' : 'lock-closed'} size={size.largeIcon} />
+      </Inline>
+    </StripedCard>
+  );
+});
+
 export const TrayScreen: FC = () => {
   const navigation = useNavigation();
-  const formats = useFormats();
-  const now = useNow();
   const pro = useIsPro();
   const tray = usePlanner((state) => state.tray);
   const [planting, setPlanting] = useState<TrayItem | null>(null);
@@ -76,23 +95,8 @@ export const TrayScreen: FC = () => {
             }}
           />
         }
-        renderItem={({ item }) => (
-          <StripedCard
-            tone="text"
-            accessibilityHint={t('tray.plantHint')}
-            onPress={pro ? () => setPlanting(item) : upgrade}
-          >
-            <Inline>
-              <Stack fill gap="xs">
-                <Txt variant="title">{item.title}</Txt>
-                <Txt tone="muted">
-                  {t('tray.last', { repeat: repeatWords(item), day: formats.day(dayOf(item.lastPlantedAt), now) })}
-                </Txt>
-              </Stack>
-              <Icon name={pro ? 'add-circle-outline' : 'lock-closed'} size={26} />
-            </Inline>
-          </StripedCard>
-        )}
+        renderItem={({ item }) => <Entry item={item} onPlant={setPlanting} />}
+        windowSize={3}
       />
       {planting && <PlantSheet item={planting} onClose={() => setPlanting(null)} />}
     </Ground>

@@ -46,8 +46,7 @@ export const createLifecycle = ({ services, get, set, now, commit }: Core, parts
     await parts.flush();
   };
 
-  const comeForward = async (): Promise<void> => {
-    if (device.isZoneStale()) return parts.flush().then(device.restart);
+  const bringUpToDate = async (): Promise<void> => {
     const formats = formatsFor(device.locale());
     commit({ formats, leavingNow: {} });
     tickAtNextMinute();
@@ -56,6 +55,9 @@ export const createLifecycle = ({ services, get, set, now, commit }: Core, parts
     await Promise.all([parts.readPermissions(), retryStorage()]);
     await Promise.all([reconciled, rechecked, parts.importCalendar(), parts.tidy()]);
   };
+
+  const comeForward = (): Promise<void> =>
+    device.isZoneStale() ? parts.flush().then(device.restart).catch(bringUpToDate) : bringUpToDate();
 
   const openSubject = ({ subject, action }: Tap): void => {
     const { owner, id, day } = subject;

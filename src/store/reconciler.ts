@@ -20,7 +20,7 @@ export interface Reconciler {
 }
 
 /** The words depend on the facts, the clock style and the zone. */
-export const stampOf = ({ fireAt, catchUp, facts }: Reminder, uses24h: boolean): string =>
+const stampOf = ({ fireAt, catchUp, facts }: Reminder, uses24h: boolean): string =>
   JSON.stringify([facts, fireAt, catchUp, uses24h, offsetMinAt(fireAt)]);
 
 export const createReconciler = ({ store, services, get, set, now }: Core, { flush }: Persistence): Reconciler => {
@@ -87,10 +87,7 @@ export const createReconciler = ({ store, services, get, set, now }: Core, { flu
   };
 
   const run = async (): Promise<void> => {
-    const [{ granted }, delivery] = await Promise.all([
-      os.permission().then(({ status }) => ({ granted: status === 'granted' })),
-      os.delivery(get().settings.alarmSound),
-    ]);
+    const [{ status }, delivery] = await Promise.all([os.permission(), os.delivery(get().settings.alarmSound)]);
     // Alarms that were set while inexact stay inexact, and revoking the permission cancels the exact ones.
     rearm ||= delivery.exact !== get().reminders.exact;
     report(delivery);
@@ -100,7 +97,7 @@ export const createReconciler = ({ store, services, get, set, now }: Core, { flu
       pending,
       shown,
       unread: get().storage.unread,
-      allowed: granted,
+      allowed: status === 'granted',
       rearm,
       budget: os.budget,
       stampOf: stamp,

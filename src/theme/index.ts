@@ -1,9 +1,13 @@
-import { useColorScheme, type TextStyle } from 'react-native';
-import { DARK, LIGHT, type Palette } from './palette';
+import { createContext, useContext } from 'react';
+import type { TextStyle } from 'react-native';
+import { LIGHT, type Palette } from './palette';
 
 export type { Palette, Tone } from './palette';
 
-export const usePalette = (): Palette => (useColorScheme() === 'dark' ? DARK : LIGHT);
+/** Provided once, so that every line of text does not subscribe to the system's scheme itself. */
+export const PaletteContext = createContext(LIGHT);
+
+export const usePalette = (): Palette => useContext(PaletteContext);
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
 

@@ -27,7 +27,7 @@ const layoutFaults = () => {
       'button, input, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]',
     ),
   ].filter(visible);
-  const texts = [...document.querySelectorAll('[dir=auto]')].filter(visible);
+  const texts = [...document.querySelectorAll('[dir=auto]:not(input)')].filter(visible);
   const sticksOut = (element) => {
     const { left, right } = element.getBoundingClientRect();
     return left < -0.5 || right > innerWidth + 0.5;

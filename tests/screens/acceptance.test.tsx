@@ -117,7 +117,9 @@ test('7. All-day banner', async () => {
   await press('Settings', 'tab');
   await press(/Fair/);
   await press('Today', 'tab');
-  await fireEvent(await see('day 3 of 5'), 'accessibilityAction', { nativeEvent: { actionName: 'hide' } });
+  await fireEvent(await screen.findByRole('button', { name: /day 3 of 5/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'hide' },
+  });
   absent('day 3 of 5');
 });
 

@@ -18,4 +18,4 @@ jest.mock('@react-native-community/datetimepicker', () => {
   return { __esModule: true, default: Wheels, DateTimePickerAndroid: { open: jest.fn() } };
 });
 // It asks for a UI thread, which Jest does not have.
-jest.mock('react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings');
+jest.mock('react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings');

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { NEVER } from '../../tools/phone/process';
@@ -250,6 +251,44 @@ test('a calendar task gets its address from the user, and a calendar can be swit
   await press(/Calendar Sources/);
   await press(/Personal/, 'switch');
   expect([stateOf(phone).trips, stateOf(phone).tasks]).toEqual([[], []]);
+});
+
+test('an imported trip carries its questions on its node', async () => {
+  const phone = newPhone();
+  const event = (id, clock, location) => ({
+    id,
+    title: `Event ${id}`,
+    start: isoAt(clock),
+    end: isoAt(clock),
+    location,
+  });
+  phone.calendar.set([event('1', '12:00', '48.500, -30.100')]);
+  phone.servers.setTraffic('noRoute');
+  await show(phone);
+  await see('Is this address right?');
+  await press('Confirm');
+  await see(/^Needs travel time/);
+  await press('Enter travel minutes');
+  await type('Travel minutes', '3 h');
+  await press('Save trip');
+  await seeLabel('Leave 08:55');
+
+  phone.calendar.set([event('2', '07:00', '45.057, -30.190')]);
+  await restartAt(phone, at('06:01'));
+  await press('Already here');
+  await seeLabel('Leaf');
+  expect(stateOf(phone).streak.current).toBe(1);
+});
+
+test('a task node gets its gestures after the first frame, still opens, and can be unrooted', async () => {
+  const phone = await show(newPhone());
+  await planTask('Laundry', at('10:00'));
+  const behindTheCard = String.fromCodePoint(Ionicons.glyphMap.trash);
+  await screen.findByText(behindTheCard, { includeHiddenElements: true }, { timeout: 10_000 });
+  await press(/Laundry/);
+  await press('Unroot');
+  await see('Nothing planted today');
+  expect(stateOf(phone).tray).toHaveLength(1);
 });
 
 test('damaged data, a failed write and a lapse are each told on Today', async () => {

@@ -1,5 +1,6 @@
 import { t } from '@/locales';
-import type { Facts, Subject } from '@/rules/reminders/plan';
+import type { Listed } from '@/rules/reminders/ledger';
+import type { Facts } from '@/rules/reminders/plan';
 import { streakOf } from '@/rules/streak';
 import { occurrencesOf } from '@/rules/tasks';
 import { dayOf, type Instant } from '@/rules/time';
@@ -11,10 +12,10 @@ import type { FakePhone } from '../phone/phone';
 export const iso = (at: Instant | null): string | null => (at === null ? null : new Date(at).toISOString());
 
 /** What a notification says about itself. */
-export const about = ({ content }: Request): { kind: Facts['kind']; title: string; subject: Subject | null } => {
-  const { stamp, subject } = content.data as { stamp: string; subject: Subject | null };
-  const [facts]: [Facts] = JSON.parse(stamp);
-  return { kind: facts.kind, title: 'title' in facts ? facts.title : (content.title ?? ''), subject };
+export const about = ({ content }: Request): Omit<Listed, 'id'> & { title: string } => {
+  const listed: Omit<Listed, 'id'> = JSON.parse(String(content.data?.listing));
+  const [facts]: [Facts] = JSON.parse(listed.stamp);
+  return { ...listed, title: 'title' in facts ? facts.title : (content.title ?? '') };
 };
 
 /** What the user would see now. */

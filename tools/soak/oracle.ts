@@ -128,7 +128,7 @@ export class Oracle {
         continue;
       const request = pending.get(key);
       const catchUpAt =
-        request?.content.data?.catchUp === true && request.fireAt <= now + 2 * MINUTE + SECOND ? request.fireAt : null;
+        request && about(request).catchUp && request.fireAt <= now + 2 * MINUTE + SECOND ? request.fireAt : null;
       const needsCatchUp =
         key.endsWith('|leave') && at <= now && (moments.get(sibling('arrive')) ?? 0) > now + 3 * MINUTE;
       if (catchUpAt !== null) this.promised.set(key, catchUpAt);

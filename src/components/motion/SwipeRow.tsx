@@ -1,4 +1,4 @@
-import { useRef, useState, type FC, type ReactNode } from 'react';
+import { useRef, type FC, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
@@ -9,17 +9,17 @@ import { radius, size, usePalette } from '@/theme';
 import { Icon, type IconName } from '../base/Icon';
 
 export interface SwipeRowProps {
+  dragging: boolean;
+  onDragging(dragging: boolean): void;
   onComplete(): void;
   onDelete(): void;
   children: ReactNode;
 }
 
 /** Right completes and left deletes. Both are also buttons in Task Detail. */
-export const SwipeRow: FC<SwipeRowProps> = ({ onComplete, onDelete, children }) => {
+export const SwipeRow: FC<SwipeRowProps> = ({ dragging, onDragging, onComplete, onDelete, children }) => {
   const palette = usePalette();
   const row = useRef<SwipeableMethods>(null);
-  // A browser would follow the drag with a click on the card.
-  const [dragging, setDragging] = useState(false);
   const behind = (icon: IconName, tone: 'leaf' | 'danger'): ReactNode => (
     <View style={[styles.behind, { backgroundColor: palette[tone], opacity: dragging ? 1 : 0 }]}>
       <Icon name={icon} tone="onAccent" size={size.largeIcon} />
@@ -34,15 +34,15 @@ export const SwipeRow: FC<SwipeRowProps> = ({ onComplete, onDelete, children }) 
         containerStyle={styles.row}
         renderLeftActions={() => behind('checkmark', 'leaf')}
         renderRightActions={() => behind('trash', 'danger')}
-        onSwipeableOpenStartDrag={() => setDragging(true)}
-        onSwipeableClose={() => setDragging(false)}
+        onSwipeableOpenStartDrag={() => onDragging(true)}
+        onSwipeableClose={() => onDragging(false)}
         onSwipeableOpen={(direction) => {
           row.current?.close();
           if (direction === SwipeDirection.RIGHT) onComplete();
           else onDelete();
         }}
       >
-        <View style={dragging && styles.dragged}>{children}</View>
+        {children}
       </ReanimatedSwipeable>
     </GestureHandlerRootView>
   );
@@ -50,6 +50,5 @@ export const SwipeRow: FC<SwipeRowProps> = ({ onComplete, onDelete, children }) 
 
 const styles = StyleSheet.create({
   row: { borderRadius: radius.field },
-  dragged: { pointerEvents: 'none' },
   behind: { width: 96, alignItems: 'center', justifyContent: 'center', borderRadius: radius.field },
 });

@@ -21,6 +21,8 @@ export const TaskNode = memo<Occurrence>(function TaskNode(occurrence) {
   const actions = useActions();
   const formats = useFormats();
   const now = useNow();
+  // A browser follows a drag with a click, which must not open the task.
+  const [dragging, setDragging] = useState(false);
   const [deleting, setDeleting] = useState(false);
   const { task, day, title, dueAt, done } = occurrence;
   const onTheWay = useOnTheWay(dueAt);
@@ -29,11 +31,16 @@ export const TaskNode = memo<Occurrence>(function TaskNode(occurrence) {
   const kind = task.source ? t('task.fromCalendar') : task.series ? repeatWords(task) : t('task.title');
   return (
     <RootLine mark="node" tone={tone} leaf={done}>
-      <SwipeRow onComplete={() => actions.setTaskDone(task.id, day, true)} onDelete={() => setDeleting(true)}>
+      <SwipeRow
+        dragging={dragging}
+        onDragging={setDragging}
+        onComplete={() => actions.setTaskDone(task.id, day, true)}
+        onDelete={() => setDeleting(true)}
+      >
         <StripedCard
           tone={tone}
           accessibilityHint={t('today.taskHint')}
-          onPress={() => navigation.navigate('TaskDetail', { id: task.id, day })}
+          onPress={() => dragging || navigation.navigate('TaskDetail', { id: task.id, day })}
           footer={offer && <TaskOffer taskId={task.id} offer={offer} />}
         >
           <Txt variant="title" numberOfLines={3}>

@@ -1,5 +1,6 @@
 import type * as Notifications from 'expo-notifications';
 import { t } from '@/locales';
+import type { AlarmSound } from '@/rules/model';
 import type { Listed } from '@/rules/reminders/ledger';
 import { permitted } from '../permission';
 import { channelIdOf, channelsFor, SOUNDING_KINDS, type ChannelEnums } from './channels';
@@ -38,7 +39,7 @@ export const createReminders = (library: NotificationsLibrary, platform: 'ios' |
     handleNotification: async ({ request }) => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: request.content.data?.kind !== 'headsUp',
+      shouldPlaySound: listedOf(request)[0]?.kind !== 'headsUp',
       shouldSetBadge: false,
     }),
   });
@@ -71,7 +72,7 @@ export const createReminders = (library: NotificationsLibrary, platform: 'ios' |
   const dismiss = async (ids: string[]): Promise<void> =>
     void (await Promise.all(ids.map((id) => library.dismissNotificationAsync(id))));
 
-  const isMuted: (...sound: Parameters<Reminders['delivery']>) => Promise<boolean> = async (sound) => {
+  const isMuted = async (sound: AlarmSound): Promise<boolean> => {
     if (platform === 'ios') return (await library.getPermissionsAsync()).ios?.allowsSound === false;
     const { NONE, DEFAULT } = library.AndroidImportance;
     const sounding: string[] = [...SOUNDING_KINDS, channelIdOf('alarm', sound)];

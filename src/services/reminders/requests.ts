@@ -6,7 +6,8 @@ import type { Instant } from '@/rules/time';
 import { channelIdOf, soundFileOf } from './channels';
 import type { Payload } from './types';
 
-// iOS lists a pending request without its time, so everything that has to be read back travels in `content.data`.
+// iOS lists a pending request without its time, so everything that has to be read back travels in `content.data`,
+// as one string, which neither system can alter on the way as it might a null or a boolean.
 
 export const CATEGORIES = { trip: 'here', task: 'done' } as const;
 
@@ -18,14 +19,19 @@ const CATEGORY_OF: Partial<Record<ReminderKind, string>> = {
 };
 
 const dataSchema = v.object({
-  kind: v.picklist(['ready', 'alarm', 'leave', 'arrive', 'headsUp', 'due', 'notice', 'test']),
-  fireAt: v.number(),
-  catchUp: v.boolean(),
-  subject: v.nullish(
-    v.object({ owner: v.picklist(['trips', 'tasks']), id: v.string(), day: v.nullish(v.number(), null) }),
-    null,
+  listing: v.pipe(
+    v.string(),
+    v.parseJson(),
+    v.object({
+      kind: v.picklist(['ready', 'alarm', 'leave', 'arrive', 'headsUp', 'due', 'notice', 'test']),
+      fireAt: v.number(),
+      catchUp: v.boolean(),
+      subject: v.nullable(
+        v.object({ owner: v.picklist(['trips', 'tasks']), id: v.string(), day: v.nullable(v.number()) }),
+      ),
+      stamp: v.string(),
+    }),
   ),
-  stamp: v.string(),
 });
 
 export const requestFor = (
@@ -42,7 +48,7 @@ export const requestFor = (
     content: {
       title,
       body,
-      data: { kind, fireAt, catchUp, subject, stamp },
+      data: { listing: JSON.stringify({ kind, fireAt, catchUp, subject, stamp }) },
       sound: kind === 'alarm' ? soundFileOf(sound) : kind !== 'headsUp',
       priority: kind === 'alarm' ? 'max' : urgent ? 'high' : 'default',
       interruptionLevel: urgent ? 'timeSensitive' : 'active',
@@ -61,5 +67,5 @@ export const requestFor = (
 /** Nothing for a notification that is not one of ours, such as Android's summary of a group. */
 export const listedOf = ({ identifier, content }: Notifications.NotificationRequest): Listed[] => {
   const result = v.safeParse(dataSchema, content.data);
-  return result.success ? [{ id: identifier, ...result.output }] : [];
+  return result.success ? [{ id: identifier, ...result.output.listing }] : [];
 };
