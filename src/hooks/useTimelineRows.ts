@@ -1,5 +1,6 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { t } from '@/locales';
+import { unlessSame } from '@/rules/lists';
 import { dayOf } from '@/rules/time';
 import { timelineOf, type Timeline, type TimelineNode } from '@/rules/timeline';
 import { useFormats, useNow, usePlanner } from './planner';
@@ -9,22 +10,28 @@ const EARLIER_SHOWN = 2;
 
 export type TimelineRow =
   | TimelineNode
-  | { kind: 'heading' | 'date' | 'now' | 'midnight'; key: string; text: string }
+  | { kind: 'heading' | 'date' | 'midnight'; key: string; text: string }
   | { kind: 'more'; key: string; text: string; onPress(): void }
-  | { kind: 'empty'; key: string };
+  | { kind: 'empty'; key: string }
+  | { kind: 'now'; key: string };
 
-export const useTimelineRows = (): { rows: TimelineRow[] } & Pick<Timeline, 'nextTrip' | 'leaves'> => {
+export interface TimelineRows extends Pick<Timeline, 'nextTrip' | 'leaves'> {
+  rows: TimelineRow[];
+}
+
+export const useTimelineRows = (): TimelineRows => {
   // Deferred, so that the screen where a change is made answers first.
   const trips = useDeferredValue(usePlanner((state) => state.trips));
   const tasks = useDeferredValue(usePlanner((state) => state.tasks));
   const now = useNow();
   const formats = useFormats();
   const [showsAll, setShowsAll] = useState(false);
-  return useMemo(() => {
+  const showAll = useCallback(() => setShowsAll(true), []);
+  const current = useMemo(() => {
     const { unconfirmed, earlier, ahead, coming, nextTrip, leaves } = timelineOf({ trips, tasks }, now);
     const rows: TimelineRow[] = [];
-    const label = (kind: 'heading' | 'date' | 'now' | 'midnight', text: string): unknown =>
-      rows.push({ kind, key: kind === 'now' ? kind : text, text });
+    const label = (kind: 'heading' | 'date' | 'midnight', text: string): unknown =>
+      rows.push({ kind, key: text, text });
     const folded = showsAll ? 0 : Math.max(0, earlier.length - EARLIER_SHOWN);
 
     if (unconfirmed.length > 0) label('heading', t('today.unconfirmed'));
@@ -35,12 +42,12 @@ export const useTimelineRows = (): { rows: TimelineRow[] } & Pick<Timeline, 'nex
         kind: 'more',
         key: 'more',
         text: t('today.showAll', { count: folded }),
-        onPress: () => setShowsAll(true),
+        onPress: showAll,
       });
     rows.push(...earlier.slice(folded));
     if (earlier.length + ahead.length === 0) rows.push({ kind: 'empty', key: 'empty' });
     else {
-      label('now', t('today.now', { time: formats.time(now) }));
+      rows.push({ kind: 'now', key: 'now' });
       rows.push(...ahead);
       label('midnight', t('today.midnight'));
     }
@@ -51,5 +58,9 @@ export const useTimelineRows = (): { rows: TimelineRow[] } & Pick<Timeline, 'nex
       rows.push(node);
     }
     return { rows, nextTrip, leaves };
-  }, [trips, tasks, now, formats, showsAll]);
+  }, [trips, tasks, now, formats, showsAll, showAll]);
+  // Most minutes change no row, and a list that is handed new rows sets timers of its own.
+  const [kept, keep] = useState(current);
+  if (unlessSame(kept, current) !== kept) keep(current);
+  return kept;
 };

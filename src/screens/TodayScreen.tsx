@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type FC, type ReactElement } from 'react';
+import { memo, useState, type FC, type ReactElement } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { Blank } from '@/components/base/Blank';
 import { Button } from '@/components/base/Button';
@@ -10,13 +10,21 @@ import { RootLine } from '@/components/today/RootLine';
 import { TaskNode } from '@/components/today/TaskNode';
 import { TodayHeader } from '@/components/today/TodayHeader';
 import { TripNode } from '@/components/today/TripNode';
-import { useActions } from '@/hooks/planner';
-import { useTimelineRows, type TimelineRow } from '@/hooks/useTimelineRows';
+import { useActions, useFormats, useNow } from '@/hooks/planner';
+import { useTimelineRows, type TimelineRow, type TimelineRows } from '@/hooks/useTimelineRows';
 import { t } from '@/locales';
 import { space, usePalette } from '@/theme';
 
 /** Enough to fill a screen. The rest is drawn after the first paint. */
 const FIRST_ROWS = 6;
+
+const NowMark: FC = () => (
+  <RootLine mark="label" tone="text">
+    <Txt variant="strong" tone="primary">
+      {t('today.now', { time: useFormats().time(useNow()) })}
+    </Txt>
+  </RootLine>
+);
 
 const RowContent: FC<{ row: TimelineRow }> = ({ row }) => {
   const navigation = useNavigation();
@@ -41,10 +49,12 @@ const RowContent: FC<{ row: TimelineRow }> = ({ row }) => {
           {row.text}
         </Txt>
       );
+    case 'now':
+      return <NowMark />;
     default:
       return (
-        <RootLine mark="label" tone={row.kind === 'now' ? 'text' : 'muted'} ends={row.kind === 'midnight'}>
-          <Txt variant="strong" tone={row.kind === 'now' ? 'primary' : 'muted'}>
+        <RootLine mark="label" tone="muted" ends={row.kind === 'midnight'}>
+          <Txt variant="strong" tone="muted">
             {row.text}
           </Txt>
         </RootLine>
@@ -52,11 +62,10 @@ const RowContent: FC<{ row: TimelineRow }> = ({ row }) => {
   }
 };
 
-export const TodayScreen: FC = () => {
+const TimelineList = memo<TimelineRows>(function TimelineList({ rows, nextTrip, leaves }) {
   const { refresh } = useActions();
   const { Appear } = useMotion();
   const { primary } = usePalette();
-  const { rows, nextTrip, leaves } = useTimelineRows();
   const [firstKeys] = useState(() => new Set(rows.map(({ key }) => key)));
   const [pulled, setPulled] = useState(false);
   const onRefresh = (): void => {
@@ -88,6 +97,8 @@ export const TodayScreen: FC = () => {
       />
     </Ground>
   );
-};
+});
+
+export const TodayScreen: FC = () => <TimelineList {...useTimelineRows()} />;
 
 const styles = StyleSheet.create({ heading: { marginTop: space.md, marginBottom: space.xs } });

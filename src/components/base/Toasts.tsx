@@ -1,4 +1,4 @@
-import { useEffect, type FC } from 'react';
+import { useDeferredValue, useEffect, type FC } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -51,8 +51,10 @@ const CONFIG: ToastConfig = { note: ({ isVisible, props }) => isVisible && <Mess
 export const Toasts: FC = () => {
   const announcement = usePlanner((state) => state.announcement);
   const { bottom } = useSafeAreaInsets();
+  // The host is not needed for the first frame, but should be there before the first toast.
+  const hosted = useDeferredValue(true, false);
   useEffect(() => {
-    if (!announcement) return;
+    if (!announcement || !hosted) return;
     AccessibilityInfo.announceForAccessibility(announcement.body);
     Toast.show({
       type: 'note',
@@ -60,8 +62,8 @@ export const Toasts: FC = () => {
       autoHide: announcement.subject === undefined,
       visibilityTime: SHOWN_MS,
     });
-  }, [announcement]);
-  return announcement && <Toast config={CONFIG} position="bottom" bottomOffset={bottom + size.bar + space.xxl} />;
+  }, [announcement, hosted]);
+  return hosted && <Toast config={CONFIG} position="bottom" bottomOffset={bottom + size.bar + space.xxl} />;
 };
 
 const styles = StyleSheet.create({
