@@ -45,7 +45,7 @@ export const changesFor = ({
   now,
 }: Situation): Changes => {
   const entries = reviewLedger(data.ledger, pending, shown, now);
-  const plan = planReminders(data, historyOf(entries, pending), now);
+  const plan = planReminders(data, historyOf(entries, pending, now), now);
   const isForeign = ({ subject, kind }: Listed): boolean =>
     kind === 'test' || (subject !== null && unread.includes(subject.owner));
   const isArriving = ({ id, fireAt }: Listed): boolean =>

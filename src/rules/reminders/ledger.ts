@@ -1,7 +1,7 @@
 import type { LedgerEntry, Trip } from '../model';
 import { DAY, SECOND, type Instant } from '../time';
 import { momentsOf } from '../trips';
-import type { History, ReminderKind, Subject } from './plan';
+import { LONGEST_CATCH_UP, type History, type ReminderKind, type Subject } from './plan';
 
 // The system forgets a reminder once it has rung. The ledger remembers, so that none is scheduled a second time.
 
@@ -38,9 +38,14 @@ export const reviewLedger = (
   return entries;
 };
 
-export const historyOf = (entries: Map<string, LedgerEntry>, pending: Listed[]): History => ({
+export const historyOf = (entries: Map<string, LedgerEntry>, pending: Listed[], now: Instant): History => ({
   rung: new Set([...entries.values()].filter(({ rung }) => rung).map(({ id }) => id)),
-  catchUps: new Map(pending.filter(({ catchUp }) => catchUp).map(({ id, fireAt }) => [id, fireAt])),
+  // One that is further off was set before the clock was put back, and would now ring late.
+  catchUps: new Map(
+    pending
+      .filter(({ catchUp, fireAt }) => catchUp && fireAt - now <= LONGEST_CATCH_UP)
+      .map(({ id, fireAt }) => [id, fireAt]),
+  ),
 });
 
 export const ledgerOf = (

@@ -7,6 +7,8 @@ import { ASSUMED_TRAVEL_MIN, isOpen, momentsOf } from '../trips';
 
 export const REPEAT_DAYS_AHEAD = 14;
 const CATCH_UP_DELAY = MINUTE;
+/** Leave-now after get-ready, counted from the next whole second. */
+export const LONGEST_CATCH_UP = 2 * CATCH_UP_DELAY + SECOND;
 
 /** All that a reminder's words are made from. A reminder is scheduled again only when these or its time change. */
 export type Facts =
