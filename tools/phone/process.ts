@@ -1,4 +1,7 @@
-export const NEVER = new Promise<never>(() => {});
+/** A new one each time: a shared one would keep everything that ever waited for it in memory. */
+const unanswered = (): Promise<never> => new Promise(() => {});
+
+export const NEVER = unanswered();
 
 /** One life of the app's process. Once it is dead, no call reaches the system and none is answered. */
 export class AppProcess {
@@ -23,8 +26,8 @@ export class AppProcess {
     call: (...args: Args) => Result | Promise<Result>,
   ): (...args: Args) => Promise<Result> {
     return async (...args) => {
-      const result = await (this.alive ? call(...args) : NEVER);
-      return this.alive ? result : NEVER;
+      const result = await (this.alive ? call(...args) : unanswered());
+      return this.alive ? result : unanswered();
     };
   }
 
