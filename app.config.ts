@@ -43,7 +43,7 @@ const appConfig = (): ExpoConfig => {
   return {
     name: 'Leave Time Planner',
     slug: 'leave-time-planner',
-    version: '1.0.0',
+    version: '1.0.1',
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',

@@ -1,13 +1,12 @@
+import { ON_SCREEN_DAYS } from './clockError';
 import { foldLearning } from './learning';
 import { LIMITS } from './limits';
 import { filterKeeping, mapKeeping } from './lists';
 import type { Data, Task, Trip } from './model';
 import { foldStreak } from './streak';
 import { atClock, DAY, dayOf, type Day, type Instant } from './time';
-import { withoutRoute } from './trips';
+import { isSlimmed, withoutRoute } from './trips';
 
-/** After this no screen shows an item, so only what learning and the streak need is kept of it. */
-const ON_SCREEN_DAYS = 7;
 const LOOKUP_DAYS = { matched: 90, unmatched: 7 };
 
 const historyStartAt = (now: Instant): Instant => atClock(dayOf(now) - LIMITS.historyDays, 0);
@@ -24,7 +23,7 @@ export const folded = (data: Data, now: Instant): Pick<Data, 'placeStats' | 'str
 };
 
 const slimTrip = (trip: Trip): Trip =>
-  trip.notificationIds[0] === ''
+  isSlimmed(trip)
     ? trip
     : {
         ...withoutRoute(trip),
@@ -44,8 +43,8 @@ const slimSeries = (task: Task, firstDay: Day): Task =>
 
 export const pruned = (data: Data, now: Instant): Partial<Data> => {
   const untilAt = historyStartAt(now);
-  const offScreenAt = now - ON_SCREEN_DAYS * DAY;
   const today = dayOf(now);
+  const offScreenAt = atClock(today - ON_SCREEN_DAYS, 0);
   return {
     trips: mapKeeping(
       filterKeeping(data.trips, ({ arriveAt }) => arriveAt >= untilAt),

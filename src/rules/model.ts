@@ -145,8 +145,17 @@ export const hiddenBannerSchema = v.object({ calendarEventId: text, hiddenAt: in
 export const deletedEventSchema = v.object({ calendarEventId: text, source: eventSource });
 export const lookupSchema = v.object({ query: text, match: orNull(spot), checkedAt: instant });
 
-/** A reminder that was handed to the system. `fireAt` is the earliest time that it may be set for. */
-export const ledgerEntrySchema = v.object({ id: text, fireAt: instant, rung: v.boolean() });
+/** A reminder that was handed to the system. */
+export const ledgerEntrySchema = v.object({
+  id: text,
+  /** The earliest time that it may be set for. */
+  fireAt: instant,
+  rung: v.boolean(),
+  /** Set while it is being scheduled or cancelled: the app may die before it learns whether the call went through. */
+  unconfirmed: v.optional(v.literal(true)),
+});
+
+export const openingSchema = v.object({ openedAt: instant });
 
 export type Mode = (typeof MODES)[number];
 export type Repeat = (typeof REPEATS)[number];
@@ -174,6 +183,7 @@ export type HiddenBanner = v.InferOutput<typeof hiddenBannerSchema>;
 export type DeletedEvent = v.InferOutput<typeof deletedEventSchema>;
 export type AddressLookup = v.InferOutput<typeof lookupSchema>;
 export type LedgerEntry = v.InferOutput<typeof ledgerEntrySchema>;
+export type Opening = v.InferOutput<typeof openingSchema>;
 
 /** Everything that is stored, one key a collection. */
 export interface Data {
@@ -190,6 +200,7 @@ export interface Data {
   hiddenBanners: HiddenBanner[];
   lookups: AddressLookup[];
   ledger: LedgerEntry[];
+  openings: Opening[];
 }
 
 export type Collection = keyof Data;
@@ -217,6 +228,7 @@ export const EMPTY_DATA: Data = {
   hiddenBanners: [],
   lookups: [],
   ledger: [],
+  openings: [],
 };
 
 export const COLLECTIONS = Object.keys(EMPTY_DATA) as Collection[];

@@ -99,4 +99,4 @@ export const withManualMinutes = (trip: Trip, travelMin: number): Trip =>
 
 /** On opening the app: trips that leave within a day every time, later ones once a day. */
 export const isDueForRecheck = (trip: Trip, now: Instant): boolean =>
-  isOpen(trip, now) && (momentsOf(trip).leaveAt - now <= DAY || now - (trip.trafficCheckedAt ?? 0) >= DAY);
+  isOpen(trip, now) && (momentsOf(trip).leaveAt - now <= DAY || Math.abs(now - (trip.trafficCheckedAt ?? 0)) >= DAY);

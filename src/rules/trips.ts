@@ -1,3 +1,4 @@
+import { cameTooEarly } from './clockError';
 import { isAt, metresBetween, spotOf } from './geo';
 import type { Mode, Point, Spot, Trip, TripState } from './model';
 import { HOUR, MINUTE, type Instant } from './time';
@@ -28,8 +29,22 @@ export const timed = (trip: Trip): Trip => {
   return readyAt === trip.readyAt && leaveAt === trip.leaveAt ? trip : { ...trip, readyAt, leaveAt };
 };
 
-/** States follow from the clock, since nothing runs while the app is closed, and never step back. */
-export const stateAt = ({ state, arriveAt, leaveAt, readyAt }: Trip, now: Instant): TripState => {
+/** Only what learning and the streak need is left of it. */
+export const isSlimmed = (trip: Trip): boolean => trip.notificationIds[0] === '';
+
+/** Whether only a clock that was far ahead can have brought the trip into its state. */
+const isPremature = (trip: Trip, now: Instant): boolean => {
+  const { state, arriveAt, leaveAt, readyAt, shift } = trip;
+  if (state === 'late') return cameTooEarly(arriveAt + CONFIRM_WITHIN, now) && !isSlimmed(trip);
+  if (state === 'leaving') return cameTooEarly(leaveAt ?? arriveAt, now);
+  // A jam that clears also moves get-ready ahead.
+  return state === 'ready' && cameTooEarly(readyAt ?? now, now) && (shift?.deltaMin ?? 0) >= 0;
+};
+
+/** States follow from the clock, since nothing runs while the app is closed. They step back only if it was wrong. */
+export const stateAt = (trip: Trip, now: Instant): TripState => {
+  const { arriveAt, leaveAt, readyAt } = trip;
+  const state = isPremature(trip, now) ? 'planned' : trip.state;
   if (state === 'arrived' || state === 'skipped' || state === 'late') return state;
   if (now >= arriveAt + CONFIRM_WITHIN) return 'late';
   if (state === 'leaving' || now >= (leaveAt ?? arriveAt)) return 'leaving';

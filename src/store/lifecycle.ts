@@ -53,7 +53,8 @@ export const createLifecycle = ({ services, get, set, now, commit }: Core, parts
     const reconciled = parts.reconcile();
     const rechecked = parts.recheckDue();
     await Promise.all([parts.readPermissions(), retryStorage()]);
-    await Promise.all([reconciled, rechecked, parts.importCalendar(), parts.tidy()]);
+    // Tidying forgets that the clock was wrong, which the reconciler has to see first.
+    await Promise.all([reconciled.then(parts.tidy), rechecked, parts.importCalendar()]);
   };
 
   const comeForward = (): Promise<void> =>

@@ -1,3 +1,4 @@
+import { believedNow, withOpening } from '@/rules/clockError';
 import { folded, pruned } from '@/rules/history';
 import { unlessSame } from '@/rules/lists';
 import { COLLECTIONS, type Collection, type Data } from '@/rules/model';
@@ -16,7 +17,7 @@ export interface Persistence {
   load(): Promise<void>;
   /** Resolves once each change so far has been written, or has failed to be. */
   flush(): Promise<void>;
-  /** Folds and drops old records. */
+  /** Notes the day's opening, and folds and drops old records. */
   tidy(): Promise<void>;
 }
 
@@ -79,14 +80,15 @@ export const createPersistence = ({ store, services, get, set, now, commit }: Co
 
   const tidy = async (): Promise<void> => {
     if (get().storage.unread.length > 0) return;
-    const startedAt = now();
-    const fold = folded(get(), startedAt);
+    set({ openings: withOpening(get().openings, now()) });
+    const believedAt = believedNow(get().openings, now());
+    const fold = folded(get(), believedAt);
     if (fold) {
       commit(fold);
       await flush();
       if (get().storage.writeFailed) return;
     }
-    commit(pruned(get(), startedAt));
+    commit(pruned(get(), believedAt));
   };
 
   return { load, flush, tidy };

@@ -1,7 +1,8 @@
 import { reminderWords } from '@/locales/reminders';
+import { believedNow } from '@/rules/clockError';
 import { unlessSame } from '@/rules/lists';
 import { changesFor, type Changes } from '@/rules/reminders/changes';
-import { IMMINENT, isImminent, ledgerOf, type Listed } from '@/rules/reminders/ledger';
+import { entriesBeforeCalls, IMMINENT, isImminent, ledgerOf, type Listed } from '@/rules/reminders/ledger';
 import type { Reminder } from '@/rules/reminders/plan';
 import { offsetMinAt, SECOND } from '@/rules/time';
 import { isOpen } from '@/rules/trips';
@@ -40,7 +41,8 @@ export const createReconciler = ({ store, services, get, set, now }: Core, { flu
     });
 
   const record = async (entries: Changes['entries'], liveIds: Changes['liveIds']): Promise<void> => {
-    set({ ledger: unlessSame(get().ledger, ledgerOf(entries, liveIds, now())) });
+    const { ledger, openings } = get();
+    set({ ledger: unlessSame(ledger, ledgerOf(entries, liveIds, believedNow(openings, now()))) });
     await flush();
   };
 
@@ -57,13 +59,9 @@ export const createReconciler = ({ store, services, get, set, now }: Core, { flu
 
   /** Resolves to the ids that the system refused. */
   const apply = async (changes: Changes, pending: Listed[]): Promise<Set<string>> => {
-    const { schedule, entries, liveIds } = changes;
+    const { cancel, schedule, entries, liveIds } = changes;
     // The ledger is written first. If the app dies before the call, a catch-up is forgone, but nothing rings twice.
-    const ahead = new Map(entries);
-    for (const { id, fireAt, subject } of schedule) {
-      if (subject) ahead.set(id, { id, fireAt: Math.min(fireAt, entries.get(id)?.fireAt ?? fireAt), rung: false });
-    }
-    await record(ahead, liveIds);
+    await record(entriesBeforeCalls(entries, cancel, schedule), liveIds);
     // Removing comes first, so that the system never holds more than the budget.
     await remove(changes);
     const pendingAt = new Map(pending.map(({ id, fireAt }) => [id, fireAt]));

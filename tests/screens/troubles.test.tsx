@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { NEVER } from '../../tools/phone/process';
+import { unanswered } from '../../tools/phone/process';
 import {
   absent,
   at,
@@ -43,7 +43,7 @@ test('with no route the form takes minutes, refuses a bad number and keeps what 
 
 test('a server that does not answer is given 8 seconds, and a retry mends it', async () => {
   const phone = await show(newPhone());
-  phone.servers.intercept = () => NEVER;
+  phone.servers.intercept = unanswered;
   await planTrip(at('09:00'));
   await see('Checking the route…');
   await during(() => phone.advanceTo(at('06:00:08')));

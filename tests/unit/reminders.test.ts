@@ -105,16 +105,6 @@ for (const platform of PLATFORMS) {
       assert.equal(pendingOf(phone, 'leave').content.title, 'Leave now: about 15 min late');
     });
 
-    test('a catch-up does not keep its time when the clock is put back', async () => {
-      const phone = await openPhone(platform);
-      await addTrip(phone, '06:12');
-      await reopenAt(phone, at('05:45'));
-      assert.deepEqual(
-        ['ready', 'leave'].map((kind) => clockOf(pendingOf(phone, kind).fireAt)),
-        ['05:46', '05:47'],
-      );
-    });
-
     test('get-ready is dropped when leave-now is due first, and nothing catches up after the arrival', async () => {
       const phone = await openPhone(platform);
       await addTrip(phone, '06:31');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { clashesOf } from '@/rules/clashes';
 import { isAlreadyThere } from '@/rules/trips';
-import { NEVER } from '../../tools/phone/process';
+import { unanswered } from '../../tools/phone/process';
 import { addTrip, at, clockOf, does, draft, isoAt, newPhone, openPhone, reopenAt, stateOf, tripOf } from './helpers';
 
 const departures = (phone) => phone.servers.sent.map(({ body }) => JSON.parse(body).date_time.value.slice(11));
@@ -74,7 +74,7 @@ test('answers that come out of order, or after an edit or a deletion, are droppe
 });
 
 const FAILURES = {
-  timeout: () => NEVER,
+  timeout: unanswered,
   refused: () => ({ status: 403, text: '<html>Forbidden</html>' }),
   busy: () => ({ status: 429, text: '{}' }),
   badReply: () => ({ status: 200, text: '' }),

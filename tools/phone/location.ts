@@ -3,7 +3,7 @@ import type { Point } from '@/rules/model';
 import type { LocationLibrary } from '@/services/location/device';
 import type { FakeClock } from './clock';
 import { FakePermission } from './permission';
-import { NEVER, type AppProcess } from './process';
+import { unanswered, type AppProcess } from './process';
 
 export class FakeLocation {
   readonly permission = new FakePermission();
@@ -22,7 +22,7 @@ export class FakeLocation {
       getCurrentPositionAsync: app.reads((): LocationObject | Promise<never> => {
         this.requests += 1;
         if (!this.permission.granted) throw new Error('Location permission is required');
-        if (this.position === 'hangs') return NEVER;
+        if (this.position === 'hangs') return unanswered();
         const unknown = { altitude: null, altitudeAccuracy: null, heading: null, speed: null };
         const coords = {
           latitude: this.position.lat,

@@ -1,7 +1,5 @@
 /** A new one each time: a shared one would keep everything that ever waited for it in memory. */
-const unanswered = (): Promise<never> => new Promise(() => {});
-
-export const NEVER = unanswered();
+export const unanswered = (): Promise<never> => new Promise(() => {});
 
 /** One life of the app's process. Once it is dead, no call reaches the system and none is answered. */
 export class AppProcess {

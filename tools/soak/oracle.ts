@@ -1,5 +1,5 @@
 import type { Task } from '@/rules/model';
-import { DAY, MINUTE, SECOND, type Instant } from '@/rules/time';
+import { DAY, HOUR, MINUTE, SECOND, type Instant } from '@/rules/time';
 import type { State } from '@/store/state';
 import type { Request } from '../phone/notificationSystem';
 import type { FakePhone } from '../phone/phone';
@@ -9,7 +9,8 @@ import { about, iso } from '../replay/observe';
 // Every title is unique and changes with the item's time, so a title, a day and a kind name one reminder.
 
 const MARGIN = 2 * SECOND;
-const DAYS_WATCHED = 9;
+const LONGEST_CATCH_UP = 2 * MINUTE + SECOND;
+const DAYS_WATCHED = 16;
 
 const keyOf = (request: Request): string => {
   const { title, kind, subject } = about(request);
@@ -59,11 +60,12 @@ export class Oracle {
   private rung = new Map<string, Instant>();
   /** When each reminder may be set to ring. Once that has passed it is spent, whether or not the system delivered it. */
   private armedFor = new Map<string, Instant>();
-  private spent = new Set<string>();
+  private spent = new Map<string, Instant>();
   private promised = new Map<string, Instant>();
   /** What was unfinished after the last visit that ran to its end. Null while the last one was cut short. */
   private unfinished: Set<string> | null = null;
   private noticeAt = Infinity;
+  private latestVisitAt = 0;
   private seen = 0;
 
   constructor(private phone: FakePhone) {}
@@ -80,6 +82,7 @@ export class Oracle {
       if (this.unfinished?.has(key) === false) this.faults.push(`${key} rang for a finished item`);
       if (delivered.sound === (kind === 'headsUp')) this.faults.push(`${key} has the wrong sound`);
       this.rung.set(key, delivered.deliverAt);
+      this.spent.set(key, Math.min(delivered.fireAt, this.spent.get(key) ?? Infinity));
     }
     this.seen = notifications.delivered.length;
     for (const [key, at] of this.promised) {
@@ -90,13 +93,31 @@ export class Oracle {
       if (rangAt === undefined ? this.noticeAt > at : rangAt !== at)
         this.faults.push(`${key} was due at ${iso(at)} and rang at ${iso(rangAt ?? null)}`);
     }
-    for (const [key, at] of this.armedFor) if (at <= clock.now() + MARGIN) this.spent.add(key);
+    for (const [key, at] of this.armedFor) {
+      if (at > clock.now() + MARGIN) continue;
+      this.spent.set(key, Math.min(at, this.spent.get(key) ?? Infinity));
+    }
     if (notifications.platform === 'ios' && notifications.mostPending > 64) this.faults.push('iOS overflowed');
   }
 
   /** Until the app is opened again, the system cannot be held to what was promised. */
   excuse(): void {
     this.promised.clear();
+  }
+
+  /**
+   * After the clock is put back, what has rung lies ahead again. It may ring again only if the clock was over an hour
+   * wrong, or nothing can tell the app that it rang: the system holds no later reminder, or the app died setting it.
+   */
+  beforeVisit(): void {
+    const { notifications, clock } = this.phone;
+    const now = clock.now();
+    const early = [...this.spent].filter(([, at]) => at > now);
+    const wasFarAhead = Math.max(this.latestVisitAt, ...early.map(([, at]) => at)) > now + HOUR - LONGEST_CATCH_UP;
+    this.latestVisitAt = Math.max(this.latestVisitAt, now);
+    const held = [...notifications.pending.values(), ...notifications.shown.values()];
+    const leftNoTrace = this.unfinished === null || held.every(({ fireAt }) => fireAt <= now);
+    if (wasFarAhead || leftNoTrace) for (const [key] of early) this.rung.delete(key);
   }
 
   afterVisit(state: State, complete: boolean): void {
@@ -115,9 +136,12 @@ export class Oracle {
       for (const [key, at] of moments) mayRingAt(key, Math.max(at, now));
       return;
     }
+    this.latestVisitAt = now;
+    // What rang over an hour early has to ring again.
+    for (const [key, at] of this.spent) if (at > now + HOUR) this.spent.delete(key);
     if (!notifications.permission.granted || !notifications.exact.granted) return;
 
-    const isOver = (key: string): boolean => this.rung.has(key) || this.spent.has(key);
+    const isOver = (key: string): boolean => this.spent.has(key);
     for (const [key, at] of moments) {
       const sibling = (kind: string): string => key.replace(/\w+$/, kind);
       if (
@@ -128,7 +152,7 @@ export class Oracle {
         continue;
       const request = pending.get(key);
       const catchUpAt =
-        request && about(request).catchUp && request.fireAt <= now + 2 * MINUTE + SECOND ? request.fireAt : null;
+        request && about(request).catchUp && request.fireAt <= now + LONGEST_CATCH_UP ? request.fireAt : null;
       const needsCatchUp =
         key.endsWith('|leave') && at <= now && (moments.get(sibling('arrive')) ?? 0) > now + 3 * MINUTE;
       if (catchUpAt !== null) this.promised.set(key, catchUpAt);

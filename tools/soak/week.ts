@@ -124,6 +124,7 @@ export const playWeek = async (
   let titles = 0;
 
   const visit = async (): Promise<void> => {
+    oracle.beforeVisit();
     const shown = [...notifications.shown.values()];
     if (shown.length > 0 && random.chance(0.2)) void phone.tap(random.pick(shown), { button: random.chance(0.7) });
     let running = phone.launch();
@@ -136,16 +137,28 @@ export const playWeek = async (
     running.app.killAfter(Infinity);
     oracle.afterVisit(running.planner.store.getState(), phone.running !== null);
     phone.setVisible(false);
-    if (phone.running && random.chance(0.02)) {
-      // Someone sets the clock by hand.
-      oracle.judge();
-      oracle.excuse();
-      clock.time += random.int(-1800, 1800) * SECOND;
-    }
+  };
+
+  const moveClock = async (by: number): Promise<void> => {
+    oracle.judge();
+    oracle.excuse();
+    clock.time += by;
+    await phone.advanceTo(clock.time);
+    oracle.judge();
+  };
+
+  /** Someone sets the clock a little, or sets a wrong date, perhaps opens the app, and sets it right again. */
+  const setClock = async (): Promise<void> => {
+    if (random.chance(0.7)) return moveClock(random.int(-3000, 1800) * SECOND);
+    const error = random.int(1, random.pick([12, 240, 9000])) * HOUR;
+    await moveClock(error);
+    if (random.chance(0.5)) await visit();
+    await moveClock(-error);
   };
 
   while (clock.now() < endAt && oracle.faults.length === 0) {
     if (random.chance(0.6)) await visit();
+    else if (random.chance(0.1)) await setClock();
     else worldDoes(phone, random, oracle);
     oracle.judge();
     // Most faults are races, so a good share of steps land within seconds of a delivery.

@@ -3,7 +3,7 @@ import { keepList, unlessSame } from '../lists';
 import type { Data, EventSource, Task, Trip } from '../model';
 import { usualStartOf } from '../starts';
 import { newTask, taskReminderIds } from '../tasks';
-import type { Instant } from '../time';
+import { DAY, type Instant } from '../time';
 import { newTrip, withArrival, withDestination } from '../trips';
 import { IMPORT_AHEAD, IMPORT_BEHIND, meaningOf, twinKey, type Appointment, type Meaning } from './events';
 
@@ -113,8 +113,11 @@ export const mergeCalendar = (appointments: Appointment[], data: Data, options: 
     }
   }
 
+  // The calendar is read with a day's margin. An item lies further ahead only while the clock is wrong.
+  const wasRead = ({ startAt }: EventSource): boolean =>
+    startAt > now - IMPORT_BEHIND && startAt <= now + IMPORT_AHEAD + DAY;
   const hasVanished = ({ source, state }: Item): boolean =>
-    source !== null && source.startAt > now - IMPORT_BEHIND && state !== 'arrived' && state !== 'done';
+    source !== null && wasRead(source) && state !== 'arrived' && state !== 'done';
   const kept = items.flatMap((item) =>
     outcomes.has(item) ? (outcomes.get(item) ?? []) : hasVanished(item) ? [] : item,
   );

@@ -1,4 +1,4 @@
-import type { Collection, LedgerEntry } from '../model';
+import type { Collection, Data, LedgerEntry } from '../model';
 import { HOUR, type Instant } from '../time';
 import { NOTICE_ID, withinBudget } from './budget';
 import { historyOf, isImminent, reviewLedger, type Listed } from './ledger';
@@ -8,7 +8,7 @@ import { planReminders, type PlanData, type Reminder } from './plan';
 const OVERDUE_GRACE = 3 * HOUR;
 
 export interface Situation {
-  data: PlanData & { ledger: LedgerEntry[] };
+  data: PlanData & Pick<Data, 'ledger' | 'openings'>;
   pending: Listed[];
   shown: Listed[];
   /** Collections that could not be read. Their reminders stay as they are. */
@@ -44,12 +44,13 @@ export const changesFor = ({
   stampOf,
   now,
 }: Situation): Changes => {
-  const entries = reviewLedger(data.ledger, pending, shown, now);
+  const entries = reviewLedger(data, pending, shown, now);
   const plan = planReminders(data, historyOf(entries, pending, now), now);
   const isForeign = ({ subject, kind }: Listed): boolean =>
     kind === 'test' || (subject !== null && unread.includes(subject.owner));
   const isArriving = ({ id, fireAt }: Listed): boolean =>
     isImminent(fireAt, now) && now - fireAt < OVERDUE_GRACE && plan.liveIds.has(id);
+  const stillApplies = ({ id }: Listed): boolean => plan.liveIds.has(id) && entries.get(id)?.rung === true;
   const untouched = new Set(pending.filter((listed) => isForeign(listed) || isArriving(listed)));
   const taken = [...untouched].filter(({ subject }) => subject !== null).length;
 
@@ -61,7 +62,7 @@ export const changesFor = ({
   const stamps = new Map(pending.map(({ id, stamp }) => [id, stamp]));
   return {
     cancel: pending.filter((listed) => !wantedIds.has(listed.id) && !untouched.has(listed)),
-    dismiss: shown.filter((listed) => !plan.liveIds.has(listed.id) && !isForeign(listed)),
+    dismiss: shown.filter((listed) => !stillApplies(listed) && !isForeign(listed)),
     schedule: wanted.filter((reminder) => rearm || stamps.get(reminder.id) !== stampOf(reminder)),
     wanted,
     coveredUntilAt,

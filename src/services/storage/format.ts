@@ -23,6 +23,7 @@ const SCHEMAS: { [Name in model.Collection]: v.GenericSchema<unknown, RecordOf<m
   hiddenBanners: model.hiddenBannerSchema,
   lookups: model.lookupSchema,
   ledger: model.ledgerEntrySchema,
+  openings: model.openingSchema,
 };
 
 const envelope = v.object({ version: v.number(), records: v.array(v.unknown()) });
