@@ -182,6 +182,19 @@ for (const platform of PLATFORMS) {
       assert.deepEqual([phone.notifications.pending.size, tray], [0, []]);
     });
 
+    test('an invitation goes when the user declines it, and for nobody else’s answer', async () => {
+      const phone = await importing([], platform);
+      for (const [guests, reminders] of [
+        [{ 'me@example.com': 'accepted', 'other@example.com': 'declined' }, 3],
+        ['error', 3],
+        [{ 'Me@Example.com': 'declined', 'other@example.com': 'accepted' }, 0],
+        [{ 'me@example.com': 'tentative' }, 3],
+      ]) {
+        await changeTo(phone, [visit({ guests })]);
+        assert.equal(phone.notifications.pending.size, reminders, JSON.stringify(guests));
+      }
+    });
+
     test('switching a calendar off removes its items, and none selected means none', async () => {
       const phone = await importing(
         [visit(), visit({ id: '2', title: 'Call', location: '', calendarId: 'work' })],

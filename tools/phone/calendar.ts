@@ -17,7 +17,11 @@ export interface FakeEvent {
   notes?: string;
   status?: string;
   calendarId?: string;
+  /** Each guest's answer by address, where the user is me@example.com. */
+  guests?: Record<string, string> | 'error';
 }
+
+const USER = 'me@example.com';
 
 export class FakeCalendar {
   readonly permission = new FakePermission();
@@ -49,7 +53,7 @@ export class FakeCalendar {
       getCalendars: app.reads((type) => {
         if (this.platform === 'ios' && !type) throw new Error('Reminders permission is required');
         readable();
-        return this.calendars;
+        return this.platform === 'ios' ? this.calendars : this.calendars.map((one) => ({ ...one, ownerAccount: USER }));
       }),
       listEvents: app.reads((ids, start, end) =>
         readable()
@@ -71,6 +75,7 @@ export class FakeCalendar {
     notes,
     status,
     calendarId = 'personal',
+    guests = {},
     ...when
   }: FakeEvent): DeviceEvent {
     const ios = this.platform === 'ios';
@@ -91,6 +96,13 @@ export class FakeCalendar {
       location: location ?? null,
       recurrenceRule: this.recurring.has(id) ? { frequency: 'daily' as Frequency } : null,
       status: /^cancel/i.test(status ?? '') ? (ios ? 'cancelled' : 'canceled') : ios ? 'confirmed' : null,
+      getAttendees: async () => {
+        if (guests === 'error') throw new Error('Attendees could not be found');
+        return Object.entries(guests).map(([email, answer]) => ({
+          status: answer,
+          ...(ios ? { isCurrentUser: email.toLowerCase() === USER } : { email }),
+        }));
+      },
       ...(ios
         ? { url, notes: notes ?? null, originalStartDate: startDate }
         : { notes: [notes, url].filter(Boolean).join('\n') }),

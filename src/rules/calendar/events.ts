@@ -22,6 +22,7 @@ export interface CalendarEvent {
   location: string;
   notes: string;
   url: string;
+  /** By its organiser, or declined by the user. */
   cancelled: boolean;
 }
 
