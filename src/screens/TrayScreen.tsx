@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type FC } from 'react';
 import { FlatList } from 'react-native';
-import { Fact } from '@/components/base/Badge';
+import { ErrorLine } from '@/components/base/Badge';
 import { Blank } from '@/components/base/Blank';
 import { Button } from '@/components/base/Button';
 import { StripedCard } from '@/components/base/Card';
@@ -41,7 +41,7 @@ const PlantSheet: FC<{ item: TrayItem; onClose(): void }> = ({ item: { taskTempl
   return (
     <Sheet title={title} body={running ? t('tray.single') : undefined} onClose={onClose}>
       <WhenField at={dueAt} onChange={setDueAt} />
-      {fault && <Fact alert tone="danger" icon="alert-circle" text={faultWords(fault)} />}
+      {fault && <ErrorLine text={faultWords(fault)} />}
       <Button kind="main" icon="leaf-outline" label={t('tray.plant')} onPress={plant} />
       <Button kind="danger" label={t('tray.remove')} onPress={remove} />
     </Sheet>

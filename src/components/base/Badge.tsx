@@ -33,6 +33,10 @@ export const Fact: FC<Required<Omit<BadgeProps, 'tone'>> & { tone?: Tone; alert?
   </Inline>
 );
 
+export const ErrorLine: FC<{ text: string }> = ({ text }) => (
+  <Fact alert tone="danger" icon="alert-circle" text={text} />
+);
+
 const styles = StyleSheet.create({
   badge: { borderRadius: radius.badge, paddingHorizontal: space.sm, paddingVertical: space.xs, maxWidth: '100%' },
 });

@@ -3,7 +3,7 @@ import type { ScrollViewInstance } from 'react-native';
 import type { FormFrame } from '@/hooks/useForm';
 import { t } from '@/locales';
 import { space } from '@/theme';
-import { Fact } from '../base/Badge';
+import { ErrorLine } from '../base/Badge';
 import { Button } from '../base/Button';
 import { Card } from '../base/Card';
 import type { IconName } from '../base/Icon';
@@ -72,7 +72,7 @@ export const Question: FC<QuestionProps> = ({ title, icon, help, error, children
     <Card title={title} icon={icon} onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
       {help !== undefined && <Txt tone="muted">{help}</Txt>}
       {children}
-      {error !== undefined && <Fact alert tone="danger" icon="alert-circle" text={error} />}
+      {error !== undefined && <ErrorLine text={error} />}
     </Card>
   );
 };

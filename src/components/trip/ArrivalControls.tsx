@@ -5,7 +5,7 @@ import { t } from '@/locales';
 import type { Trip } from '@/rules/model';
 import { MINUTE, type Instant } from '@/rules/time';
 import { isOpen, lateMinOf } from '@/rules/trips';
-import { Fact } from '../base/Badge';
+import { ErrorLine, Fact } from '../base/Badge';
 import { Button } from '../base/Button';
 import { Inline } from '../base/Stack';
 import { Sheet } from '../base/Sheet';
@@ -24,7 +24,7 @@ const ArrivalTimeSheet: FC<{ trip: Trip; onClose(): void }> = ({ trip, onClose }
   return (
     <Sheet title={t('tripDetail.arrivalTime')} confirm={{ label: t('action.save'), onPress: save }} onClose={onClose}>
       <DateTimeInputs at={at} onChange={setAt} />
-      {fault && <Fact alert tone="danger" icon="alert-circle" text={t(`fault.${fault}`)} />}
+      {fault && <ErrorLine text={t(`fault.${fault}`)} />}
     </Sheet>
   );
 };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type FC } from 'react';
-import { Fact } from '@/components/base/Badge';
+import { ErrorLine, Fact } from '@/components/base/Badge';
 import { Button } from '@/components/base/Button';
 import { Card } from '@/components/base/Card';
 import { Notice } from '@/components/base/Notice';
@@ -52,9 +52,7 @@ const TripDefaults: FC = () => {
       <ModePills mode={settings.defaultMode} onChange={(defaultMode) => change({ defaultMode })} />
       <Txt variant="strong">{t('tripForm.lead')}</Txt>
       <LeadField typed={typed ?? String(settings.defaultReadyLeadMin)} onChange={setLead} />
-      {typed !== null && !isLead(typed) && (
-        <Fact alert tone="danger" icon="alert-circle" text={faultWords('badLead')} />
-      )}
+      {typed !== null && !isLead(typed) && <ErrorLine text={faultWords('badLead')} />}
     </Card>
   );
 };
