@@ -10,6 +10,8 @@ const WAIT = 4 * SECOND;
 const MAX_AGE = 2 * MINUTE;
 /** An approximate fix can be kilometres off, which is worse than the usual start. */
 const MAX_ERROR_M = 500;
+/** `maximumAge` is for browsers, where the library would otherwise take a cached fix of any age. */
+const FRESH_FIX = { mayShowUserSettingsDialog: false, maximumAge: MAX_AGE };
 
 export type LocationLibrary = Pick<
   typeof ExpoLocation,
@@ -29,7 +31,7 @@ export const createLocation = (library: LocationLibrary, clock: Clock): Location
     if (!(await library.getForegroundPermissionsAsync()).granted) return null;
     return (
       usable(await library.getLastKnownPositionAsync({ maxAge: MAX_AGE, requiredAccuracy: MAX_ERROR_M })) ??
-      usable(await library.getCurrentPositionAsync({ mayShowUserSettingsDialog: false }))
+      usable(await library.getCurrentPositionAsync(FRESH_FIX))
     );
   };
 
