@@ -3,7 +3,7 @@ import { believedNow } from '@/rules/clockError';
 import { unlessSame } from '@/rules/lists';
 import { changesFor, type Changes } from '@/rules/reminders/changes';
 import { entriesBeforeCalls, IMMINENT, isImminent, ledgerOf, type Listed } from '@/rules/reminders/ledger';
-import type { Reminder } from '@/rules/reminders/plan';
+import { TEST_ID, type Reminder, type TestKind } from '@/rules/reminders/plan';
 import { offsetMinAt, SECOND } from '@/rules/time';
 import { isOpen } from '@/rules/trips';
 import type { Core } from './core';
@@ -17,7 +17,7 @@ export interface Reconciler {
   /** Makes the system's pending reminders match the plan. */
   reconcile(): Promise<void>;
   /** Resolves to whether the system took it. */
-  sendTest(): Promise<boolean>;
+  sendTest(kind: TestKind): Promise<boolean>;
 }
 
 /** The words depend on the facts, the clock style and the zone. */
@@ -122,8 +122,8 @@ export const createReconciler = ({ store, services, get, set, now }: Core, { flu
 
   return {
     reconcile,
-    sendTest: () =>
-      arm({ id: 'test', fireAt: now() + TEST_DELAY, catchUp: false, subject: null, facts: { kind: 'test' } }).then(
+    sendTest: (kind) =>
+      arm({ id: TEST_ID, fireAt: now() + TEST_DELAY, catchUp: false, subject: null, facts: { kind } }).then(
         () => true,
         () => false,
       ),

@@ -170,6 +170,16 @@ test('denied notifications and a refused call each show a banner with the button
   await press('Send a test reminder');
   await during(() => phone.advanceTo(at('06:01:05')));
   expect(lastRung(phone).content.title).toBe('Reminders are working');
+  await press('Bells', 'radio');
+  await press('Try this sound');
+  await during(() => phone.planner.actions.reconcile());
+  await during(() => phone.advanceTo(at('06:01:10')));
+  const { content, trigger } = lastRung(phone);
+  expect([content.sound, trigger.channelId, trigger.delivery]).toEqual([
+    'alarm_bells.wav',
+    'alarm_bells',
+    'alarmClock',
+  ]);
 });
 
 onAndroid('exact alarms off and a muted channel each show a banner', async () => {

@@ -8,6 +8,7 @@ export const reminders = {
     due: 'Task due',
     notice: 'Reminders running out',
     test: 'Test reminder',
+    testAlarm: 'Test alarm',
   },
   sounds: { sunrise: 'Sunrise', bells: 'Bells', pulse: 'Pulse' },
   reminder: {
@@ -31,6 +32,8 @@ export const reminders = {
     noticeBody: 'Only so many can be set ahead. Opening Leave Time Planner sets the next ones.',
     test: 'Reminders are working',
     testBody: 'This is how “Leave now” will reach you.',
+    testAlarm: 'The alarm is working',
+    testAlarmBody: 'This is how the wake-up alarm will sound.',
     basis: {
       live: '{{journey}}, live traffic from {{checked}}',
       typical: '{{journey}}, typical traffic, checked {{checked}}',
@@ -54,6 +57,7 @@ export const reminders = {
     coveredAll: 'Everything you have planned is covered.',
     coveredUntil: 'Covered until {{until}}. Opening the app extends this.',
     test: 'Send a test reminder',
+    testAlarm: 'Try this sound',
     testSent: 'It will ring in 5 seconds.',
   },
 } as const;

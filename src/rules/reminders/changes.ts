@@ -2,7 +2,7 @@ import type { Collection, Data, LedgerEntry } from '../model';
 import { HOUR, type Instant } from '../time';
 import { NOTICE_ID, withinBudget } from './budget';
 import { historyOf, isImminent, reviewLedger, type Listed } from './ledger';
-import { planReminders, type PlanData, type Reminder } from './plan';
+import { planReminders, TEST_ID, type PlanData, type Reminder } from './plan';
 
 /** Android may deliver an inexact alarm over an hour late. One that is listed for longer was lost to a force stop. */
 const OVERDUE_GRACE = 3 * HOUR;
@@ -46,8 +46,8 @@ export const changesFor = ({
 }: Situation): Changes => {
   const entries = reviewLedger(data, pending, shown, now);
   const plan = planReminders(data, historyOf(entries, pending, now), now);
-  const isForeign = ({ subject, kind }: Listed): boolean =>
-    kind === 'test' || (subject !== null && unread.includes(subject.owner));
+  const isForeign = ({ id, subject }: Listed): boolean =>
+    id === TEST_ID || (subject !== null && unread.includes(subject.owner));
   const isArriving = ({ id, fireAt }: Listed): boolean =>
     isImminent(fireAt, now) && now - fireAt < OVERDUE_GRACE && plan.liveIds.has(id);
   const stillApplies = ({ id }: Listed): boolean => plan.liveIds.has(id) && entries.get(id)?.rung === true;

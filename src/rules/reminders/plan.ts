@@ -21,7 +21,11 @@ export type Facts =
       sound?: AlarmSound;
     }
   | { kind: 'headsUp' | 'due'; title: string; dueAt: Instant; onWayTo?: string }
-  | { kind: 'notice' | 'test' };
+  | { kind: 'notice' | TestKind };
+
+/** Sent from Settings: one rings as leave-now does, and one as the alarm. */
+export type TestKind = 'test' | 'testAlarm';
+export const TEST_ID = 'test';
 
 export interface JourneyFacts {
   leaveAt: Instant;

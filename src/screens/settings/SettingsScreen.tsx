@@ -18,6 +18,7 @@ import { useRefusal } from '@/hooks/useRefusal';
 import { t } from '@/locales';
 import { isLead, minutesIn } from '@/rules/forms';
 import { hasLapsed } from '@/rules/limits';
+import type { TestKind } from '@/rules/reminders/plan';
 import { ALARM_SOUNDS, PERMISSIONS, type Settings } from '@/rules/model';
 
 const PERMISSION_ICONS = {
@@ -70,8 +71,8 @@ const ReminderSettings: FC = () => {
     coveredUntilAt === null
       ? t('health.coveredAll')
       : t('health.coveredUntil', { until: formats.moment(coveredUntilAt, now) });
-  const test = (): unknown =>
-    sendTest().then((sent) => announce({ body: t(sent ? 'health.testSent' : 'health.failed') }));
+  const test = (kind: TestKind): unknown =>
+    sendTest(kind).then((sent) => announce({ body: t(sent ? 'health.testSent' : 'health.failed') }));
   return (
     <Card title={t('settings.reminders')}>
       {troubles.map((trouble) => (
@@ -80,7 +81,7 @@ const ReminderSettings: FC = () => {
       {troubles.length === 0 && <Fact tone="leaf" icon="checkmark-circle" text={t('health.fine')} />}
       {allowed && !failed && <Fact icon="shield-checkmark-outline" text={covered} />}
       {preview && <Fact icon="information-circle-outline" text={t('health.preview')} />}
-      {allowed && <Button small icon="paper-plane-outline" label={t('health.test')} onPress={test} />}
+      {allowed && <Button small icon="paper-plane-outline" label={t('health.test')} onPress={() => test('test')} />}
       <Txt variant="strong">{t('settings.alarmSound')}</Txt>
       <Pills
         label={t('settings.alarmSound')}
@@ -89,6 +90,9 @@ const ReminderSettings: FC = () => {
         chosen={alarmSound}
         onPress={(sound) => change({ alarmSound: sound })}
       />
+      {allowed && !preview && (
+        <Button small icon="alarm-outline" label={t('health.testAlarm')} onPress={() => test('testAlarm')} />
+      )}
     </Card>
   );
 };

@@ -15,8 +15,12 @@ export const SOUNDING_KINDS = ['ready', 'leave', 'arrive', 'due'] as const;
 
 export const soundFileOf = (sound: AlarmSound): string => `alarm_${sound}.wav`;
 
+/** A test is delivered exactly as the reminder that it stands for. */
+export const ringsAs = (kind: ReminderKind): ReminderKind =>
+  kind === 'test' ? 'leave' : kind === 'testAlarm' ? 'alarm' : kind;
+
 export const channelIdOf = (kind: ReminderKind, sound: AlarmSound): string =>
-  kind === 'alarm' ? `alarm_${sound}` : kind === 'test' ? 'leave' : kind;
+  kind === 'alarm' ? `alarm_${sound}` : kind;
 
 export const channelsFor = (enums: ChannelEnums): [id: string, channel: Notifications.NotificationChannelInput][] => {
   const { DEFAULT, HIGH, MAX } = enums.AndroidImportance;

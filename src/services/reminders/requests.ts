@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { Listed } from '@/rules/reminders/ledger';
 import type { ReminderKind } from '@/rules/reminders/plan';
 import type { Instant } from '@/rules/time';
-import { channelIdOf, soundFileOf } from './channels';
+import { channelIdOf, ringsAs, soundFileOf } from './channels';
 import type { Payload } from './types';
 
 // iOS lists a pending request without its time, so everything that has to be read back travels in `content.data`,
@@ -23,7 +23,7 @@ const dataSchema = v.object({
     v.string(),
     v.parseJson(),
     v.object({
-      kind: v.picklist(['ready', 'alarm', 'leave', 'arrive', 'headsUp', 'due', 'notice', 'test']),
+      kind: v.picklist(['ready', 'alarm', 'leave', 'arrive', 'headsUp', 'due', 'notice', 'test', 'testAlarm']),
       fireAt: v.number(),
       catchUp: v.boolean(),
       subject: v.nullable(
@@ -41,6 +41,7 @@ export const requestFor = (
   { title, body, sound, subject, catchUp, stamp }: Payload,
   type: Notifications.SchedulableTriggerInputTypes.DATE,
 ): Notifications.NotificationRequestInput => {
+  const style = ringsAs(kind);
   const urgent = kind !== 'headsUp' && kind !== 'notice';
   const categoryIdentifier = CATEGORY_OF[kind];
   return {
@@ -49,8 +50,8 @@ export const requestFor = (
       title,
       body,
       data: { listing: JSON.stringify({ kind, fireAt, catchUp, subject, stamp }) },
-      sound: kind === 'alarm' ? soundFileOf(sound) : kind !== 'headsUp',
-      priority: kind === 'alarm' ? 'max' : urgent ? 'high' : 'default',
+      sound: style === 'alarm' ? soundFileOf(sound) : kind !== 'headsUp',
+      priority: style === 'alarm' ? 'max' : urgent ? 'high' : 'default',
       interruptionLevel: urgent ? 'timeSensitive' : 'active',
       ...(categoryIdentifier && { categoryIdentifier }),
       ...(subject && { threadIdentifier: subject.id }),
@@ -58,8 +59,8 @@ export const requestFor = (
     trigger: {
       type,
       date: fireAt,
-      channelId: channelIdOf(kind, sound),
-      ...((kind === 'alarm' || kind === 'leave') && { delivery: 'alarmClock' }),
+      channelId: channelIdOf(style, sound),
+      ...((style === 'alarm' || style === 'leave') && { delivery: 'alarmClock' }),
     },
   };
 };
