@@ -1,7 +1,7 @@
 import type { Task } from '@/rules/model';
 import { DAY, HOUR, MINUTE, SECOND, type Instant } from '@/rules/time';
 import type { State } from '@/store/state';
-import type { Request } from '../phone/notificationSystem';
+import type { Delivered, Request } from '../phone/notificationSystem';
 import type { FakePhone } from '../phone/phone';
 import { about, iso } from '../replay/observe';
 
@@ -57,7 +57,10 @@ const momentsIn = ({ trips, tasks }: State, now: Instant): Map<string, Instant> 
 export class Oracle {
   readonly faults: string[] = [];
   checked = 0;
-  private rung = new Map<string, Instant>();
+  /** Second rings that the rule for a clock put back allows, by its reason. */
+  readonly repeats = { farAhead: 0, noTrace: 0 };
+  private mayRepeat = new Map<string, keyof Oracle['repeats']>();
+  private rung = new Map<string, Delivered>();
   /** When each reminder may be set to ring. Once that has passed it is spent, whether or not the system delivered it. */
   private armedFor = new Map<string, Instant>();
   private spent = new Map<string, Instant>();
@@ -78,10 +81,13 @@ export class Oracle {
       const { kind, subject } = about(delivered);
       if (kind === 'notice') this.noticeAt = Math.min(this.noticeAt, delivered.deliverAt);
       if (!subject) continue;
+      const reason = this.mayRepeat.get(key);
+      this.mayRepeat.delete(key);
+      if (reason) this.repeats[reason] += 1;
       if (this.rung.has(key)) this.faults.push(`${key} rang twice`);
       if (this.unfinished?.has(key) === false) this.faults.push(`${key} rang for a finished item`);
       if (delivered.sound === (kind === 'headsUp')) this.faults.push(`${key} has the wrong sound`);
-      this.rung.set(key, delivered.deliverAt);
+      this.rung.set(key, delivered);
       this.spent.set(key, Math.min(delivered.fireAt, this.spent.get(key) ?? Infinity));
     }
     this.seen = notifications.delivered.length;
@@ -89,7 +95,7 @@ export class Oracle {
       if (at > clock.now()) continue;
       this.promised.delete(key);
       this.checked += 1;
-      const rangAt = this.rung.get(key);
+      const rangAt = this.rung.get(key)?.deliverAt;
       if (rangAt === undefined ? this.noticeAt > at : rangAt !== at)
         this.faults.push(`${key} was due at ${iso(at)} and rang at ${iso(rangAt ?? null)}`);
     }
@@ -112,12 +118,15 @@ export class Oracle {
   beforeVisit(): void {
     const { notifications, clock } = this.phone;
     const now = clock.now();
-    const early = [...this.spent].filter(([, at]) => at > now);
+    const early = [...this.spent]
+      .map(([key, at]) => [key, this.rung.get(key)?.fireAt ?? at] as const)
+      .filter(([, at]) => at > now);
     const wasFarAhead = Math.max(this.latestVisitAt, ...early.map(([, at]) => at)) > now + HOUR - LONGEST_CATCH_UP;
     this.latestVisitAt = Math.max(this.latestVisitAt, now);
     const held = [...notifications.pending.values(), ...notifications.shown.values()];
     const leftNoTrace = this.unfinished === null || held.every(({ fireAt }) => fireAt <= now);
-    if (wasFarAhead || leftNoTrace) for (const [key] of early) this.rung.delete(key);
+    if (!wasFarAhead && !leftNoTrace) return;
+    for (const [key] of early) if (this.rung.delete(key)) this.mayRepeat.set(key, wasFarAhead ? 'farAhead' : 'noTrace');
   }
 
   afterVisit(state: State, complete: boolean): void {

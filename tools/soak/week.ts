@@ -124,9 +124,9 @@ export const playWeek = async (
   let titles = 0;
 
   const visit = async (): Promise<void> => {
-    oracle.beforeVisit();
     const shown = [...notifications.shown.values()];
     if (shown.length > 0 && random.chance(0.2)) void phone.tap(random.pick(shown), { button: random.chance(0.7) });
+    oracle.beforeVisit();
     let running = phone.launch();
     if (random.chance(0.15)) running.app.killAfter(random.int(0, 12));
     await phone.settle();
