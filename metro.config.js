@@ -2,7 +2,7 @@ const { createHash } = require('node:crypto');
 const { basename } = require('node:path');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
-const { subsetFonts } = require('./tools/fonts');
+const { writeSubsets } = require('./tools/subsets');
 
 // Set here so that every release bundle is shaken, whichever command makes it.
 process.env.EXPO_UNSTABLE_TREE_SHAKING ??= '1';
@@ -23,9 +23,9 @@ config.cacheVersion = createHash('sha256')
 
 if (process.env.SAMPLE_TOWN === '1' && !isRelease) config.resolver.sourceExts.unshift('sample.ts');
 
-/** A release takes fonts that hold only the glyphs that the app draws. */
-const withSmallFonts = async () => {
-  const standIns = await subsetFonts();
+/** A release takes only the glyphs that the app draws, and the validators that it calls. */
+const withSubsets = async () => {
+  const standIns = await writeSubsets();
   // The start-up benchmark builds its baseline with everything else the same.
   if (process.env.BENCH_BASELINE) standIns.set('App', require.resolve('./tools/bench/Baseline.tsx'));
   config.resolver.resolveRequest = (context, name, platform) =>
@@ -33,4 +33,4 @@ const withSmallFonts = async () => {
   return config;
 };
 
-module.exports = isRelease ? withSmallFonts() : config;
+module.exports = isRelease ? withSubsets() : config;
