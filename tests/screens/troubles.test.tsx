@@ -182,6 +182,15 @@ test('denied notifications and a refused call each show a banner with the button
   ]);
 });
 
+test('Trip Detail does not promise a reminder that rang before the clock was put back', async () => {
+  const phone = await show(newPhone());
+  await planTrip(at('09:00'));
+  await restartAt(phone, at('08:05'));
+  await restartAt(phone, at('07:45'));
+  await press(/^Office/);
+  await see('08:00, passed');
+});
+
 onAndroid('exact alarms off and a muted channel each show a banner', async () => {
   const phone = newPhone();
   phone.setExactAlarms(false);

@@ -20,9 +20,10 @@ export const ReminderList: FC<{ trip: Trip }> = ({ trip }) => {
       {KINDS.map((kind, index) => {
         const isIt = ({ id }: { id: string }): boolean => id === trip.notificationIds[index];
         const pending = scheduled.find(isIt);
-        const fireAt = (pending ?? ledger.find(isIt))?.fireAt;
+        const entry = ledger.find(isIt);
+        const fireAt = (pending ?? entry)?.fireAt;
         const time = fireAt === undefined ? null : formats.moment(fireAt, now);
-        const ahead = fireAt !== undefined && fireAt > now;
+        const ahead = fireAt !== undefined && fireAt > now && !entry?.rung;
         return (
           <Inline key={kind} accessible wrap spread>
             <Txt>{t(`kinds.${pending?.facts.kind ?? kind}`)}</Txt>
