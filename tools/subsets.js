@@ -44,7 +44,9 @@ const usedValibot = () =>
     bundle: true,
     format: 'esm',
     write: false,
-  }).outputFiles[0].text;
+  })
+    .outputFiles.map(({ text }) => text)
+    .join('');
 
 /**
  * Writes the parts of the fonts, the icons' names and valibot that the app uses.
