@@ -149,11 +149,12 @@ export const playWeek = async (
 
   /** Someone sets the clock a little, or sets a wrong date, perhaps opens the app, and sets it right again. */
   const setClock = async (): Promise<void> => {
-    if (random.chance(0.7)) return moveClock(random.int(-3000, 1800) * SECOND);
-    const error = random.int(1, random.pick([12, 240, 9000])) * HOUR;
-    await moveClock(error);
+    const error = random.chance(0.3) ? random.int(1, random.pick([12, 240, 9000])) * HOUR : 0;
+    if (error > 0) await moveClock(error);
+    if (error > 0 && random.chance(0.5)) await visit();
+    if (random.chance(0.5)) notifications.shown.clear();
+    await moveClock(-error || random.int(-3000, 1800) * SECOND);
     if (random.chance(0.5)) await visit();
-    await moveClock(-error);
   };
 
   while (clock.now() < endAt && oracle.faults.length === 0) {
