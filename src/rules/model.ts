@@ -82,6 +82,8 @@ export const tripSchema = v.object({
   longRoute: orNull(v.picklist(['ask', 'confirmed'])),
 });
 
+const taskReminderIds = v.tuple([text, text]);
+
 export const taskSchema = v.object({
   id: text,
   title: text,
@@ -90,15 +92,15 @@ export const taskSchema = v.object({
   state: v.picklist(['planted', 'done', 'unrooted']),
   ...linked,
   /** Heads-up, due. A series adds each occurrence's day to them. */
-  notificationIds: v.tuple([text, text]),
+  notificationIds: taskReminderIds,
   taskTemplateId: orNull(text),
   series: orNull(
     v.object({
       firstDay: day,
       clockMin: whole(0, 1439),
       doneDays: v.array(day),
-      /** The occurrence that had already happened on the day the series was edited. */
-      kept: orNull(v.object({ day, dueAt: instant, title: text })),
+      /** The occurrence that had already happened on the day the series was edited, with the ids that it rang by. */
+      kept: orNull(v.object({ day, dueAt: instant, title: text, notificationIds: orNull(taskReminderIds) })),
     }),
   ),
   /** What a calendar task lacks to be a trip. */

@@ -28,7 +28,7 @@ const repeatsOn = ({ repeat, repeatDays }: Task, day: Day): boolean => {
 
 const seriesOccurrence = (task: Task, series: Series, day: Day): Occurrence | null => {
   const done = series.doneDays.includes(day);
-  if (series.kept?.day === day) return { task, ...series.kept, done };
+  if (series.kept?.day === day) return { task, day, title: series.kept.title, dueAt: series.kept.dueAt, done };
   if (day < series.firstDay || !repeatsOn(task, day)) return null;
   return { task, day, title: task.title, dueAt: atClock(day, series.clockMin), done };
 };
@@ -72,6 +72,10 @@ export const withDone = (task: Task, day: Day | null, done: boolean): Task => {
 
 export const taskReminderIds = (stem: string): Task['notificationIds'] => [`${stem}.h`, `${stem}.d`];
 
+/** The ids that a day's reminders are made from. An occurrence that an edit left as it was keeps those it had. */
+export const reminderStemsOn = ({ series, notificationIds }: Task, day: Day | null): Task['notificationIds'] =>
+  (series?.kept?.day === day && series.kept.notificationIds) || notificationIds;
+
 export const newTask = (id: string, { title, dueAt, repeat, repeatDays }: TaskDraft): Task => ({
   id,
   title,
@@ -98,7 +102,9 @@ const editedSeries = (old: Task, fresh: Series, sameTime: boolean, now: Instant)
     // On the night that the clocks skip it, the form shows 03:30 for a series that is set to 02:30.
     clockMin: sameTime ? old.series.clockMin : fresh.clockMin,
     doneDays: old.series.doneDays,
-    kept: stays ? { day: today, dueAt: current.dueAt, title: current.title } : null,
+    kept: stays
+      ? { day: today, dueAt: current.dueAt, title: current.title, notificationIds: reminderStemsOn(old, today) }
+      : null,
   };
 };
 

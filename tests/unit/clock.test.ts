@@ -96,6 +96,20 @@ for (const platform of PLATFORMS) {
       assert.deepEqual(rung(phone), THE_THREE);
     });
 
+    test('an occurrence that rang before its series was edited does not ring again', async () => {
+      const phone = await openPhone(platform);
+      await addTask(phone, '14:00', { repeat: 'daily' });
+      await reopenAt(phone, at('14:10'));
+      for (const clock of ['16:00', '17:00']) {
+        const edit = { title: 'Report', dueAt: at(clock, 1), repeat: 'daily', repeatDays: [] };
+        assert.equal(phone.planner.actions.saveTask(edit, stateOf(phone).tasks[0].id), null);
+      }
+      await phone.settle();
+      await reopenAt(phone, at('13:40'));
+      await closedUntil(phone, at('23:00'));
+      assert.deepEqual(rung(phone), ['13:45 headsUp Report', '14:00 due Report']);
+    });
+
     test('a clock that was reset to years ago rings nothing again', async () => {
       const phone = await openPhone(platform);
       await addTrip(phone);
@@ -106,6 +120,16 @@ for (const platform of PLATFORMS) {
     });
   });
 }
+
+test('an alarm that a force stop lost, and a wrong clock made overdue, is armed again', async () => {
+  const phone = await openPhone('android');
+  await addTask(phone);
+  phone.forceStop();
+  await reopenAt(phone, at('14:30'));
+  await reopenAt(phone, at('07:00'));
+  await closedUntil(phone, at('15:00'));
+  assert.deepEqual(rung(phone), ['13:45 headsUp Report', '14:00 due Report']);
+});
 
 test('a trip that a wrong clock made ready or leaving is planned again', async () => {
   for (const [clock, state] of [

@@ -46,10 +46,12 @@ const momentsIn = ({ trips, tasks }: State, now: Instant): Map<string, Instant> 
     for (const [kind, at] of Object.entries({ ready: readyAt, leave: leaveAt, arrive: arriveAt }))
       moments.set(`${title}|null|${kind}`, at ?? NaN);
   }
+  const addTask = (title: string, day: number | null, dueAt: Instant): unknown =>
+    moments.set(`${title}|${day}|headsUp`, dueAt - 15 * MINUTE).set(`${title}|${day}|due`, dueAt);
   for (const task of tasks) {
-    for (const [day, dueAt] of duesOf(task, now)) {
-      moments.set(`${task.title}|${day}|headsUp`, dueAt - 15 * MINUTE).set(`${task.title}|${day}|due`, dueAt);
-    }
+    for (const [day, dueAt] of duesOf(task, now)) addTask(task.title, day, dueAt);
+    const { kept, doneDays } = task.series ?? {};
+    if (kept && task.state === 'planted' && !doneDays?.includes(kept.day)) addTask(kept.title, kept.day, kept.dueAt);
   }
   return moments;
 };

@@ -60,6 +60,8 @@ export const changesFor = ({
   // An unread collection may be what the pending notice warns about.
   if (unread.includes('trips') || unread.includes('tasks')) wantedIds.add(NOTICE_ID);
   const stamps = new Map(pending.map(({ id, stamp }) => [id, stamp]));
+  // One that was overdue by a wrong clock was left out of any arming meanwhile, so its being listed proves nothing.
+  for (const { id, rung } of data.ledger) if (rung) stamps.delete(id);
   return {
     cancel: pending.filter((listed) => !wantedIds.has(listed.id) && !untouched.has(listed)),
     dismiss: shown.filter((listed) => !stillApplies(listed) && !isForeign(listed)),

@@ -1,7 +1,7 @@
 import { alarmObstacle } from '../alarm';
 import { tripUnderWayAt } from '../clashes';
 import type { AlarmSound, Data, Mode, Route, Trip } from '../model';
-import { HEADS_UP_LEAD, occurrencesFrom, occurrencesOf, type Occurrence } from '../tasks';
+import { HEADS_UP_LEAD, occurrencesFrom, occurrencesOf, reminderStemsOn, type Occurrence } from '../tasks';
 import { dayOf, MINUTE, minutesUntil, SECOND, type Day, type Instant } from '../time';
 import { ASSUMED_TRAVEL_MIN, isOpen, momentsOf } from '../trips';
 
@@ -123,8 +123,8 @@ const tripReminders = (trip: Trip, data: PlanData, history: History, now: Instan
   return reminders;
 };
 
-export const reminderIdsOf = ({ task, day }: Occurrence): [headsUp: string, due: string] => {
-  const [headsUp, due] = task.notificationIds;
+const reminderIdsOf = ({ task, day }: Occurrence): [headsUp: string, due: string] => {
+  const [headsUp, due] = reminderStemsOn(task, day);
   return day === null ? [headsUp, due] : [`${headsUp}.${day}`, `${due}.${day}`];
 };
 
