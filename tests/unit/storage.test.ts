@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { COLLECTIONS } from '@/rules/model';
-import { encode, keyOf } from '@/services/storage/format';
+import { decode, encode, keyOf } from '@/services/storage/format';
 import { FakePhone } from '../../tools/phone/phone';
 import { unanswered } from '../../tools/phone/process';
 import { seededRandom } from '../../tools/random';
@@ -49,9 +49,23 @@ test('format 1 opens whole', async () => {
   assert.equal(names.length, Object.keys(stored).length);
   for (const name of names) {
     assert.ok(recordsOf(state, name).length > 0, name);
-    assert.deepEqual(JSON.parse(encode(state[name])).records, JSON.parse(stored[keyOf(name)]).records, name);
+    assert.deepEqual(
+      JSON.parse(encode(structuredClone(state[name]))).records,
+      JSON.parse(stored[keyOf(name)]).records,
+      name,
+    );
   }
   assert.deepEqual([tripOf(phone, 'Früh 🚗').leaveAt, state.streak.current], [at('08:25', 1), 1]);
+});
+
+test('records that were read are written back whole, however their key was laid out', async () => {
+  const { trips } = stateOf(await fullPhone());
+  const text = encode(trips);
+  for (const layout of [text, text.replaceAll('\n', ''), JSON.stringify(JSON.parse(text), null, 2), `${text}\n`]) {
+    const [first, , third] = decode('trips', layout).value;
+    const changed = [third, { ...first, title: 'A,\nB' }];
+    assert.deepEqual(decode('trips', encode(changed)), { value: changed, damaged: false });
+  }
 });
 
 test('a truncated or garbled key loses no intact record, and its text is set aside', async () => {

@@ -40,8 +40,17 @@ const lineOf = (record: object): string => {
   return line;
 };
 
+const [HEAD, SEPARATOR, TAIL] = [`{"version":${FORMAT_VERSION},"records":[\n`, ',\n', '\n]}'];
+
 export const encode = (value: model.Data[model.Collection]): string =>
-  `{"version":${FORMAT_VERSION},"records":[\n${[value].flat().map(lineOf).join(',\n')}\n]}`;
+  HEAD + [value].flat().map(lineOf).join(SEPARATOR) + TAIL;
+
+/** Spares the first write after a launch from encoding every record again. */
+const keepLines = (text: string, records: object[]): void => {
+  const stored = text.slice(HEAD.length, -TAIL.length).split(SEPARATOR);
+  if (!text.startsWith(HEAD) || !text.endsWith(TAIL) || stored.length !== records.length) return;
+  records.forEach((record, index) => lines.set(record, stored[index] ?? lineOf(record)));
+};
 
 const parsed = (text: string): unknown => {
   try {
@@ -62,14 +71,16 @@ export const decode = <Name extends model.Collection>(
   if (version > FORMAT_VERSION) return 'newer';
   const whole = v.is(envelope, document);
   const candidates = whole ? document.records : text.split('\n').map((line) => parsed(line.replace(/\}[^}]?$/, '}')));
-  const schema: v.GenericSchema = SCHEMAS[name];
+  const schema: v.GenericSchema<unknown, object> = SCHEMAS[name];
   const records = candidates.flatMap((candidate) => {
     const result = v.safeParse(schema, candidate, { abortEarly: true });
     return result.success ? [result.output] : [];
   });
+  const damaged = !whole || records.length < candidates.length;
+  if (!damaged) keepLines(text, records);
   const empty = model.EMPTY_DATA[name];
   return {
     value: (Array.isArray(empty) ? records : (records[0] ?? empty)) as model.Data[Name],
-    damaged: !whole || records.length < candidates.length,
+    damaged,
   };
 };
