@@ -39,24 +39,29 @@ const holding = (items, platform = 'ios') => {
   return phone;
 };
 
-test('format 1 opens whole', async () => {
-  const stored = JSON.parse(readFileSync('tests/fixtures/format-1.json', 'utf8'));
-  const phone = holding(Object.entries(stored));
-  await phone.open();
-  const state = stateOf(phone);
-  assert.deepEqual(state.storage, { unread: [], newer: false, damaged: false, writeFailed: false });
-  const names = COLLECTIONS.filter((name) => keyOf(name) in stored);
-  assert.equal(names.length, Object.keys(stored).length);
-  for (const name of names) {
-    assert.ok(recordsOf(state, name).length > 0, name);
-    assert.deepEqual(
-      JSON.parse(encode(structuredClone(state[name]))).records,
-      JSON.parse(stored[keyOf(name)]).records,
-      name,
-    );
-  }
-  assert.deepEqual([tripOf(phone, 'Früh 🚗').leaveAt, state.streak.current], [at('08:25', 1), 1]);
-});
+for (const [fixture, addedSince] of [
+  ['format-1', ['openings']],
+  ['format-1-openings', []],
+]) {
+  test(`${fixture} opens whole`, async () => {
+    const stored = JSON.parse(readFileSync(`tests/fixtures/${fixture}.json`, 'utf8'));
+    const phone = holding(Object.entries(stored));
+    await phone.open();
+    const state = stateOf(phone);
+    assert.deepEqual(state.storage, { unread: [], newer: false, damaged: false, writeFailed: false });
+    const names = COLLECTIONS.filter((name) => !addedSince.includes(name));
+    assert.deepEqual(Object.keys(stored).sort(), names.map(keyOf).sort());
+    for (const name of names) {
+      assert.ok(recordsOf(state, name).length > 0, name);
+      assert.deepEqual(
+        JSON.parse(encode(structuredClone(state[name]))).records,
+        JSON.parse(stored[keyOf(name)]).records,
+        name,
+      );
+    }
+    assert.deepEqual([tripOf(phone, 'Früh 🚗').leaveAt, state.streak.current], [at('08:25', 1), 1]);
+  });
+}
 
 test('records that were read are written back whole, however their key was laid out', async () => {
   const { trips } = stateOf(await fullPhone());
